@@ -1,0 +1,49 @@
+import type { ClockTime, DayKey, Instant } from '../domain/time/calendar';
+import type { Unsubscribe } from './device';
+
+export type ReminderTrigger =
+  /** Repeats at a wall-clock time, with no end date. */
+  | { type: 'daily'; time: ClockTime }
+  /** Fires once at a wall-clock time; `at` is that time in the current time zone. */
+  | { type: 'calendar'; day: DayKey; time: ClockTime; at: Instant }
+  /** Fires once at a fixed instant. */
+  | { type: 'instant'; at: Instant };
+
+export interface ReminderRequest {
+  /** Scheduling an `id` again replaces the pending request. */
+  id: string;
+  title: string;
+  body: string;
+  trigger: ReminderTrigger;
+  /** The round that Taken and Snooze apply to; `null` shows no actions. */
+  roundTime: ClockTime | null;
+}
+
+export interface ReminderResponse {
+  action: 'taken' | 'snooze' | 'open';
+  roundTime: ClockTime;
+  deliveredAt: Instant;
+}
+
+export interface NotificationStatus {
+  permission: 'granted' | 'denied' | 'undetermined';
+  /** Android delays reminders without the exact-alarm permission. */
+  exactAlarms: 'granted' | 'denied' | 'not-applicable';
+}
+
+export interface Notifications {
+  /** The number of pending notifications that the operating system keeps. */
+  pendingLimit: number;
+  getStatus: () => Promise<NotificationStatus>;
+  requestPermission: () => Promise<NotificationStatus>;
+  openExactAlarmSettings: () => Promise<void>;
+  listPendingIds: () => Promise<string[]>;
+  schedule: (request: ReminderRequest) => Promise<void>;
+  cancel: (id: string) => Promise<void>;
+  /** Removes the delivered notifications of one round from the notification centre. */
+  dismissRound: (roundTime: ClockTime) => Promise<void>;
+  /** Cancels every pending notification and removes every delivered one. */
+  cancelAll: () => Promise<void>;
+  /** Delivers each response once, including one that arrived while nothing was subscribed. */
+  subscribeToResponses: (listener: (response: ReminderResponse) => void) => Unsubscribe;
+}
