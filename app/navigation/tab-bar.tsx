@@ -1,0 +1,61 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../src/components/common/AppText';
+import { Icon } from '../../src/components/common/Icon';
+import { Tappable } from '../../src/components/common/Tappable';
+import { SPACE } from '../../src/constants/layout';
+import { useTheme } from '../../src/contexts/ThemeContext';
+import type { TabParams } from '../../src/types/navigation';
+
+const TAB_ICONS = {
+  Home: 'home',
+  History: 'time',
+  Health: 'medkit',
+  Consultation: 'stats-chart',
+  Contacts: 'people',
+} as const;
+
+/** Five 56 pt tabs leave no room for gaps or larger labels below this window width. */
+const NARROW_WINDOW_WIDTH = 360;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { palette } = useTheme();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const surface = {
+    backgroundColor: palette.card,
+    borderColor: palette.divider,
+    paddingBottom: insets.bottom,
+  };
+  return (
+    <View role="tablist" style={[styles.bar, !isNarrow && styles.spaced, surface]}>
+      {state.routes.map((route, index) => {
+        const isSelected = index === state.index;
+        const icon = TAB_ICONS[route.name as keyof TabParams];
+        const color = isSelected ? palette.gold : palette.muted;
+        return (
+          <Tappable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(route.name)}
+            style={styles.tab}
+          >
+            <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
+            <AppText color={color} style={isNarrow ? styles.narrowLabel : styles.label}>
+              {route.name}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  spaced: { gap: SPACE.sm, paddingHorizontal: SPACE.xs },
+  tab: { flexGrow: 1, minHeight: 64, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  label: { fontSize: 14, lineHeight: 18 },
+  narrowLabel: { fontSize: 13, lineHeight: 18 },
+});

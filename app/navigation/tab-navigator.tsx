@@ -1,0 +1,30 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import type { TabParams } from '../../src/types/navigation';
+import { ConsultationScreen } from '../tabs/consultation';
+import { ContactsScreen } from '../tabs/contacts';
+import { HealthScreen } from '../tabs/health';
+import { HistoryScreen } from '../tabs/history';
+import { HomeScreen } from '../tabs/home';
+import { TabBar } from './tab-bar';
+import { TabHeader } from './tab-header';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{
+        freezeOnBlur: true,
+        header: ({ route, options }) => <TabHeader title={options.title ?? route.name} />,
+      }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} options={{ title: 'Daytide' }} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Health" component={HealthScreen} />
+      <Tab.Screen name="Consultation" component={ConsultationScreen} />
+      <Tab.Screen name="Contacts" component={ContactsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps } from 'react';
+
+import { useTheme } from '../../contexts/ThemeContext';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+/** Decorative: the text or label beside an icon carries its meaning. */
+export function Icon({ name, size = 26, color }: IconProps) {
+  const { palette } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={color ?? palette.text} />;
+}

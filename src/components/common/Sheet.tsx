@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../constants/layout';
+import { useTheme } from '../../contexts/ThemeContext';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { PrivacyCover } from './PrivacyCover';
+import { TouchObserver } from './TouchObserver';
+import { useSlideTolerance } from './useSlideTolerance';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet, open while mounted. Only its button and Android's Back close it, so a stray
+ * touch on the scrim loses nothing. iOS presents one modal per parent: render a second sheet
+ * inside the first, never beside it.
+ */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const { palette } = useTheme();
+  const insets = useSafeAreaInsets();
+  const slideTolerance = useSlideTolerance();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <TouchObserver>
+        <View
+          style={[
+            styles.scrim,
+            { backgroundColor: palette.scrim, paddingTop: insets.top + SPACE.xl },
+          ]}
+        >
+          <View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.sheet,
+              { backgroundColor: palette.page, borderColor: palette.cardBorder },
+            ]}
+          >
+            <View style={styles.header}>
+              <AppText variant="heading" role="heading" maxScale={1.4} style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton variant="outlined" icon="close" label="Close" onPress={onClose} />
+            </View>
+            <ScrollView
+              key={title}
+              {...slideTolerance}
+              alwaysBounceVertical={false}
+              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
+            >
+              {children}
+            </ScrollView>
+          </View>
+        </View>
+        <PrivacyCover />
+      </TouchObserver>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderTopWidth: 1,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, padding: SPACE.lg },
+  title: { flex: 1 },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg },
+});

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { RADIUS, SPACE } from '../../constants/layout';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useToaster } from '../../contexts/ToastContext';
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+/** Floats over the bottom of its parent, so nothing moves when it appears. */
+export function ToastBar({ bottomInset }: { bottomInset: number }) {
+  const { palette, isCompact } = useTheme();
+  const toaster = useToaster();
+  const message = useStore(toaster.store, (state) => state.message);
+  if (!message) return null;
+  const { text, action } = message;
+
+  function runAction() {
+    toaster.dismiss();
+    return action?.onPress();
+  }
+
+  return (
+    <View
+      testID="toast"
+      style={[styles.bar, { backgroundColor: palette.text, bottom: bottomInset + SPACE.sm }]}
+    >
+      <AppText
+        bold
+        color={palette.page}
+        maxScale={1.3}
+        style={isCompact && action ? styles.fullWidthText : styles.text}
+      >
+        {text}
+      </AppText>
+      {action && (
+        <ActionButton
+          variant="primary"
+          label={action.label}
+          onPress={runAction}
+          style={isCompact ? styles.text : styles.action}
+        />
+      )}
+      <IconButton
+        icon="close"
+        label="Dismiss message"
+        color={palette.page}
+        onPress={toaster.dismiss}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: SPACE.sm,
+    right: SPACE.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingVertical: SPACE.sm,
+    paddingLeft: SPACE.lg,
+    borderRadius: RADIUS.card,
+  },
+  text: { flex: 1 },
+  fullWidthText: { width: '100%', paddingRight: SPACE.lg },
+  action: { minWidth: 96, minHeight: 64, maxWidth: '40%' },
+});

@@ -1,0 +1,34 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useAccount } from '../contexts/AccountContext';
+import type { DiaryEvents } from '../domain/records/events';
+import { joinMonthEvents } from '../domain/records/joinMonthEvents';
+import type { MonthKey } from '../domain/time/calendar';
+import { useDiary } from './useDiary';
+
+export type EventsQuery =
+  | { status: 'ready'; events: DiaryEvents }
+  | { status: 'loading' }
+  | { status: 'failed'; retry: () => void };
+
+/** Subscribes to the events of `months` (ascending), loading those that are not in memory. */
+export function useEvents(months: readonly MonthKey[]): EventsQuery {
+  const { repository } = useAccount();
+  const monthEvents = useDiary(useShallow((state) => months.map((month) => state.months[month])));
+  const missingKey = months.filter((_month, index) => !monthEvents[index]).join();
+  const [failedKey, setFailedKey] = useState<string | null>(null);
+  const hasFailed = failedKey === missingKey;
+
+  useEffect(() => {
+    if (missingKey === '' || hasFailed) return;
+    repository.loadMonths(missingKey.split(',')).catch(() => setFailedKey(missingKey));
+  }, [repository, missingKey, hasFailed]);
+
+  return useMemo(() => {
+    if (missingKey === '') return { status: 'ready', events: joinMonthEvents(monthEvents) };
+    return hasFailed
+      ? { status: 'failed', retry: () => setFailedKey(null) }
+      : { status: 'loading' };
+  }, [missingKey, hasFailed, monthEvents]);
+}
