@@ -23,6 +23,7 @@ export type StackParams = {
   OffPeriodForm: EventFormParams;
   DoseForm: EventFormParams;
   SymptomForm: EventFormParams & { isOtherType?: boolean };
+  NoOffDay: EventFormParams;
   Medications: undefined;
   MedicationForm: { medicationId?: string };
   Symptoms: undefined;
