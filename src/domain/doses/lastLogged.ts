@@ -1,0 +1,39 @@
+import type { DoseLog } from '../records/events';
+import { addMonths, toEpochMinute, toMonthKey, type DayKey, type MonthKey } from '../time/calendar';
+import { formatEventTime } from '../time/eventTime';
+import { formatDay } from '../time/format';
+
+/** Returns the previous and current months, which are the ones loaded at launch. */
+export function listRecentMonths(today: DayKey): [previous: MonthKey, current: MonthKey] {
+  const currentMonth = toMonthKey(today);
+  return [addMonths(currentMonth, -1), currentMonth];
+}
+
+/** Returns the latest log that is not skipped, of `medicationId` or of any medication. */
+export function findLastTakenDose(
+  doseLogs: readonly DoseLog[],
+  medicationId?: string,
+): DoseLog | undefined {
+  let latest: DoseLog | undefined;
+  for (const log of doseLogs) {
+    if (log.status === 'skipped') continue;
+    if (medicationId !== undefined && log.medicationId !== medicationId) continue;
+    if (!latest || log.takenAt >= latest.takenAt) latest = log;
+  }
+  return latest;
+}
+
+/** Returns every dose taken in the same minute as the latest one, such as a whole round. */
+export function listLastTakenDoses(doseLogs: readonly DoseLog[]): DoseLog[] {
+  const latest = findLastTakenDose(doseLogs);
+  if (!latest) return [];
+  const minute = toEpochMinute(latest.takenAt);
+  return doseLogs.filter((log) => log.status === 'taken' && toEpochMinute(log.takenAt) === minute);
+}
+
+/** `log` comes from the recent months, so its absence says nothing about earlier ones. */
+export function formatLastLogged(log: DoseLog | undefined, today: DayKey): string {
+  if (log) return `Last logged ${formatEventTime(log.takenAt, log.offsetMinutes, today)}`;
+  const [previousMonth] = listRecentMonths(today);
+  return `None logged since ${formatDay(`${previousMonth}-01`, 'short')}`;
+}

@@ -1,0 +1,8 @@
+import { listRecentMonths } from '../domain/doses/lastLogged';
+import { useEvents, type EventsQuery } from './useEvents';
+import { useToday } from './useNow';
+
+/** Subscribes to the events of the previous and current months. */
+export function useRecentEvents(): EventsQuery {
+  return useEvents(listRecentMonths(useToday()));
+}

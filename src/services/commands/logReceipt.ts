@@ -1,0 +1,29 @@
+import { createTombstone, type EntityRecord } from '../../domain/records/entities';
+import type { EventEntity } from '../../domain/records/events';
+import { createSuccess, type Result } from '../../domain/refusal';
+import { defineCommand, type CommandContext } from './command';
+
+/** The outcome of a logging command. */
+export interface LogReceipt {
+  /** The confirmation that the user sees and hears. */
+  message: string;
+  /** Absent when the command changed nothing. */
+  undo?: () => Promise<Result>;
+}
+
+const deleteEvents = defineCommand(
+  async ({ repository }, events: readonly EntityRecord<EventEntity>[]) => {
+    await repository.save(events.map(createTombstone));
+    return createSuccess(undefined);
+  },
+);
+
+/** Saves new `events` from inside a command. The receipt's `undo` deletes them. */
+export async function saveNewEvents(
+  context: CommandContext,
+  events: readonly EntityRecord<EventEntity>[],
+  message: string,
+): Promise<Result<LogReceipt>> {
+  await context.repository.save(events);
+  return createSuccess({ message, undo: () => deleteEvents(context, events) });
+}
