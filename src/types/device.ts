@@ -37,14 +37,18 @@ export interface AddressBook {
   >;
 }
 
+/** `phone` is an E.164 number or the digits of an emergency number. */
 export interface Telephony {
-  /** `opened` does not mean sent: Android never reports that. */
+  /** Resolves when the composer closes. `opened` does not mean sent: Android never reports that. */
   composeSms: (phone: string, text: string) => Promise<'opened' | 'unavailable'>;
   startCall: (phone: string) => Promise<'opened' | 'unavailable'>;
 }
 
 export interface Speech {
-  /** Interrupts any current utterance, and resolves when `text` has finished or was stopped. */
+  /**
+   * Interrupts any current utterance, and resolves when `text` has finished or was stopped.
+   * Rejects if the device has no speech engine.
+   */
   speak: (text: string) => Promise<void>;
   stop: () => Promise<void>;
 }
@@ -75,7 +79,7 @@ export interface Documents {
 export interface EmergencyShortcut {
   /**
    * Calls `listener` when the home-screen shortcut or the link `daytide://emergency` is opened.
-   * A request that launched the app is delivered once, to the first subscriber.
+   * A request made while nothing is subscribed is delivered once, to the next subscriber.
    */
   subscribe: (listener: () => void) => Unsubscribe;
 }

@@ -26,6 +26,7 @@ export interface ReminderResponse {
 }
 
 export interface NotificationStatus {
+  /** `undetermined` means that `requestPermission` can still show the system prompt. */
   permission: 'granted' | 'denied' | 'undetermined';
   /** Android delays reminders without the exact-alarm permission. */
   exactAlarms: 'granted' | 'denied' | 'not-applicable';
@@ -37,12 +38,14 @@ export interface Notifications {
   getStatus: () => Promise<NotificationStatus>;
   requestPermission: () => Promise<NotificationStatus>;
   openExactAlarmSettings: () => Promise<void>;
+  /** On Android, an ID stays listed after a force stop has removed its alarm. */
   listPendingIds: () => Promise<string[]>;
+  /** Ignores a one-off request whose time has passed. */
   schedule: (request: ReminderRequest) => Promise<void>;
   cancel: (id: string) => Promise<void>;
   /** Removes the delivered notifications of one round from the notification centre. */
   dismissRound: (roundTime: ClockTime) => Promise<void>;
-  /** Cancels every pending notification and removes every delivered one. */
+  /** Removes every pending and delivered notification, and every undelivered response. */
   cancelAll: () => Promise<void>;
   /** Delivers each response once, including one that arrived while nothing was subscribed. */
   subscribeToResponses: (listener: (response: ReminderResponse) => void) => Unsubscribe;
