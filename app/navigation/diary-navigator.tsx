@@ -5,10 +5,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState, type ComponentType } from 'react';
+import { useMemo, useState, type ComponentType } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { usePlatform } from '../../src/contexts/PlatformContext';
 import { useTheme } from '../../src/contexts/ThemeContext';
 import type { RouteTable, StackParams } from '../../src/types/navigation';
 import { CONSULTATION_ROUTES } from '../consultation/routes';
@@ -18,6 +17,7 @@ import { HEALTH_ROUTES } from '../health/routes';
 import { LOG_ROUTES } from '../log/routes';
 import { SETTINGS_ROUTES } from '../settings/routes';
 import { ReminderHost } from './reminder-host';
+import { SessionHost } from './session-host';
 import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -42,15 +42,9 @@ function useNavigationTheme() {
 
 /** Every screen of an unlocked account. */
 export function DiaryNavigator() {
-  const { emergencyShortcut } = usePlatform();
   const navigationRef = useNavigationContainerRef<StackParams>();
   const [isReady, setIsReady] = useState(false);
   const animation = useReducedMotion() ? 'none' : 'default';
-
-  useEffect(() => {
-    if (!isReady) return;
-    return emergencyShortcut.subscribe(() => navigationRef.navigate('EmergencyCard'));
-  }, [isReady, emergencyShortcut, navigationRef]);
 
   return (
     <NavigationContainer
@@ -73,6 +67,7 @@ export function DiaryNavigator() {
         ))}
       </Stack.Navigator>
       {isReady && <ReminderHost />}
+      {isReady && <SessionHost navigation={navigationRef} />}
     </NavigationContainer>
   );
 }

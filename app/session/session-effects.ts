@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+
+import { usePlatform } from '../../src/contexts/PlatformContext';
+import { useToaster } from '../../src/contexts/ToastContext';
+import { useSessionState } from '../../src/hooks/useSessionState';
+
+/** Effects that must also run when the error boundary has replaced the screen. */
+export function SessionEffects() {
+  const { system } = usePlatform();
+  const toaster = useToaster();
+  const isLoading = useSessionState(({ phase }) => phase.status === 'loading');
+  const userId = useSessionState(({ phase }) =>
+    phase.status === 'signed-in' ? phase.account.userId : null,
+  );
+
+  useEffect(() => {
+    if (!isLoading) system.hideSplashScreen();
+  }, [isLoading, system]);
+
+  // A toast, and its Undo, belong to the account that caused it.
+  useEffect(() => toaster.dismiss, [toaster, userId]);
+
+  return null;
+}

@@ -1,0 +1,5 @@
+import { DeleteAccountForm } from '../../src/components/session/DeleteAccountForm';
+
+export function DeleteAccountScreen() {
+  return <DeleteAccountForm />;
+}

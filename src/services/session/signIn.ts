@@ -1,0 +1,77 @@
+import type { AccountIdentity, SignInMode, SignInResult } from '../../types/auth';
+import type { Session, SignedInPhase } from '../../types/session';
+import { openDiary } from './openDiary';
+import { disableQuickUnlock, releaseLock } from './quickUnlock';
+import { getSignedInPhase } from './session';
+import { createSessionRecord, writeSessionRecord } from './sessionStorage';
+
+export type SignInFailure = 'cancelled' | 'unreachable' | 'refused' | 'storage-failure';
+
+export type SignInOutcome =
+  | { status: 'signed-in' }
+  /** Another account is open. Follow with `switchAccount` or `declineAccountSwitch`. */
+  | { status: 'different-account'; identity: AccountIdentity }
+  | { status: 'failed'; failure: SignInFailure };
+
+/** Shows the sign-in screen in place of the open diary, which stays on the device. */
+export function requestSignIn({ store }: Session): void {
+  store.setState({ isSignInRequested: true });
+}
+
+export function cancelSignInRequest({ store }: Session): void {
+  store.setState({ isSignInRequested: false });
+}
+
+/** Opens the account of `identity`. The records of a previously open account stay in storage. */
+export async function switchAccount(
+  session: Session,
+  identity: AccountIdentity,
+): Promise<SignInOutcome> {
+  const { storage, deviceLock, notifications, documents } = session.platform;
+  const previousAccount = getSignedInPhase(session)?.account;
+  const isUnlockOfferPending = await deviceLock.isAvailable().catch(() => false);
+  const record = createSessionRecord(identity);
+  try {
+    if (previousAccount) {
+      await Promise.all([notifications.cancelAll(), documents.removeTemporaryFiles()]);
+    }
+    await session.recordMutex.runExclusive(() => writeSessionRecord(storage, record));
+  } catch (error) {
+    console.warn('Account switch failed:', error);
+    return { status: 'failed', failure: 'storage-failure' };
+  }
+  await previousAccount?.close();
+  session.store.setState({ isUnlockOfferPending, isCardRequested: false });
+  await openDiary(session, record, { isLocked: false });
+  return { status: 'signed-in' };
+}
+
+/** Removes the other account's tokens. Sync never uses them, even if the removal fails. */
+export function declineAccountSwitch({ platform }: Session): Promise<void> {
+  return platform.auth
+    .signOut()
+    .catch((error: unknown) => console.warn('Token removal failed:', error));
+}
+
+async function resumeAccount(session: Session, { record, account }: SignedInPhase): Promise<void> {
+  // Without a device lock, quick unlock would demand a full sign-in at every launch.
+  const hasDeviceLock = await session.platform.deviceLock.isAvailable().catch(() => true);
+  if (record.isQuickUnlockEnabled && !hasDeviceLock) await disableQuickUnlock(session);
+  releaseLock(session);
+  void account.sync.syncNow();
+}
+
+/** Calls `auth.signIn` before any `await`, so that the browser opens as part of the user's tap. */
+export async function signIn(session: Session, mode: SignInMode): Promise<SignInOutcome> {
+  const result = await session.platform.auth
+    .signIn(mode)
+    .catch((): SignInResult => ({ status: 'refused' }));
+  if (result.status !== 'signed-in') return { status: 'failed', failure: result.status };
+
+  const { identity } = result;
+  const phase = getSignedInPhase(session);
+  if (!phase) return switchAccount(session, identity);
+  if (phase.account.userId !== identity.userId) return { status: 'different-account', identity };
+  await resumeAccount(session, phase);
+  return { status: 'signed-in' };
+}
