@@ -1,0 +1,5 @@
+import { ContactOrder } from '../../src/components/contacts/ContactOrder';
+
+export function ContactOrderScreen() {
+  return <ContactOrder />;
+}

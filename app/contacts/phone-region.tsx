@@ -1,0 +1,5 @@
+import { RegionList } from '../../src/components/contacts/RegionList';
+
+export function PhoneRegionScreen() {
+  return <RegionList />;
+}

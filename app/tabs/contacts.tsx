@@ -1,0 +1,5 @@
+import { ContactList } from '../../src/components/contacts/ContactList';
+
+export function ContactsScreen() {
+  return <ContactList />;
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { useAccount } from '../../contexts/AccountContext';
+import { useHasReferenceData } from '../../hooks/useHasReferenceData';
+import { EmptyState } from '../common/EmptyState';
+import { StackPage } from '../common/StackPage';
+
+interface RestoreGuardProps {
+  children: ReactNode;
+}
+
+/** Mounts a card form only after the restore, so that the form starts from the stored card. */
+export function RestoreGuard({ children }: RestoreGuardProps) {
+  const { sync } = useAccount();
+  if (useHasReferenceData()) return children;
+  return (
+    <StackPage title="Emergency card">
+      <EmptyState
+        icon="cloud-download-outline"
+        title="Waiting for your backup"
+        hint="You can make changes once your saved card has reached this phone. That needs an internet connection."
+        action={{ label: 'Try now', onPress: sync.syncNow }}
+      />
+    </StackPage>
+  );
+}

@@ -1,0 +1,14 @@
+/** Sorts `items` as in `orderedIds`. Unlisted items follow, and unknown ids are ignored. */
+export function sortByIds<Item extends { id: string }>(
+  items: readonly Item[],
+  orderedIds: readonly string[],
+): Item[] {
+  const getRank = ({ id }: Item) =>
+    orderedIds.includes(id) ? orderedIds.indexOf(id) : orderedIds.length;
+  return [...items].sort((first, second) => getRank(first) - getRank(second));
+}
+
+/** Sets each item's `order` to its index. An item that already has it keeps its identity. */
+export function assignOrder<Item extends { order: number }>(items: readonly Item[]): Item[] {
+  return items.map((item, index) => (item.order === index ? item : { ...item, order: index }));
+}
