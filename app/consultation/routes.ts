@@ -1,0 +1,3 @@
+import type { RouteTable } from '../../src/types/navigation';
+
+export const CONSULTATION_ROUTES: RouteTable = {};

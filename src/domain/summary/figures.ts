@@ -1,0 +1,96 @@
+// The summary's single figures, worded once for the screen and the report.
+
+import { MATCH_WINDOW_MINUTES } from '../adherence/matchMinutes';
+import { formatCount } from '../labels';
+import { formatMonth } from '../time/format';
+import { MIN_TIMING_OBSERVATIONS, type TimingMedian } from './doseTiming';
+import type { CalendarAverage } from './offAverages';
+import type { Summary } from './summary';
+import { formatAverage, formatDenominator, formatPercentage, NO_VALUE } from './wording';
+
+export interface Figure {
+  label: string;
+  /** What the figure covers, such as its month. */
+  scope: string;
+  value: string;
+  unit: string;
+  /** The count behind the value. */
+  basis: string;
+}
+
+function createAverageFigure(label: string, scope: string, average: CalendarAverage): Figure {
+  const unit = average.minutesPerDay === null ? '' : 'per day';
+  return { label, scope, value: formatAverage(average), unit, basis: formatDenominator(average) };
+}
+
+function listAverageFigures({ monthlyAverages, yearlyAverages }: Summary) {
+  return {
+    months: monthlyAverages.map((average) =>
+      createAverageFigure('Monthly average', formatMonth(average.key), average),
+    ),
+    years: yearlyAverages.map((average) =>
+      createAverageFigure('Yearly average', average.key, average),
+    ),
+  };
+}
+
+/** Lists the off time averages of the month and the year in which the period ends. */
+export function listLatestAverages(summary: Summary): Figure[] {
+  const { months, years } = listAverageFigures(summary);
+  return [...months.slice(0, 1), ...years.slice(0, 1)];
+}
+
+/** Lists the averages of every other month and year that the period touches, latest first. */
+export function listEarlierAverages(summary: Summary): Figure[] {
+  const { months, years } = listAverageFigures(summary);
+  return [...months.slice(1), ...years.slice(1)];
+}
+
+export function listLoggingFigures({ adherence, offAverage, days }: Summary): Figure[] {
+  const { matchedCount, scheduledCount } = adherence.total;
+  return [
+    {
+      label: 'Dose adherence',
+      scope: `Within ${MATCH_WINDOW_MINUTES} min`,
+      value: formatPercentage(matchedCount, scheduledCount),
+      unit: '',
+      basis:
+        scheduledCount === 0
+          ? 'no scheduled doses'
+          : `${matchedCount} of ${scheduledCount} scheduled`,
+    },
+    {
+      label: 'Days logged',
+      scope: 'In this period',
+      value: String(offAverage.loggedDayCount),
+      unit: '',
+      basis: `of ${formatCount(days.length, 'day')}`,
+    },
+  ];
+}
+
+function createTimingFigure(label: string, { minutes, observationCount }: TimingMedian): Figure {
+  const basis = formatCount(observationCount, 'off period');
+  const scope = 'Median';
+  return minutes === null
+    ? {
+        label,
+        scope,
+        value: NO_VALUE,
+        unit: '',
+        basis: `${basis}; needs ${MIN_TIMING_OBSERVATIONS}`,
+      }
+    : { label, scope, value: String(minutes), unit: 'min', basis };
+}
+
+export function listTimingFigures({ doseTiming }: Summary): Figure[] {
+  return [
+    createTimingFigure('From last dose to off start', doseTiming.doseToOffStart),
+    createTimingFigure('From dose while off to off end', doseTiming.doseToOffEnd),
+  ];
+}
+
+export function describeFigure({ label, scope, value, unit, basis }: Figure): string {
+  const spokenValue = value === NO_VALUE ? 'no figure' : `${value} ${unit}`.trim();
+  return `${label}, ${scope}: ${spokenValue}, ${basis}`;
+}

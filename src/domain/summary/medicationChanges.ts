@@ -1,0 +1,95 @@
+import { formatAmount } from '../labels';
+import { listRegimenDoses } from '../medications/regimen';
+import type { Medication, Regimen, ScheduleRevision } from '../records/medication';
+import { getDayKey, type DayKey, type DayRange } from '../time/calendar';
+
+export interface MedicationChange {
+  day: DayKey;
+  name: string;
+  kind: 'started' | 'changed' | 'stopped' | 'restarted';
+  /** What differs, for the kind `changed`. */
+  differences: string[];
+}
+
+function getRevisionDay({ effectiveAt, offsetMinutes }: ScheduleRevision): DayKey {
+  return getDayKey(effectiveAt, offsetMinutes);
+}
+
+function getAmountsByTime(regimen: Regimen): Map<string, string> {
+  return new Map(listRegimenDoses(regimen).map(({ time, amount }) => [time, formatAmount(amount)]));
+}
+
+function listDifferences(before: Regimen, after: Regimen): string[] {
+  const oldAmounts = getAmountsByTime(before);
+  const newAmounts = getAmountsByTime(after);
+  const differences: string[] = [];
+
+  if (before.strength !== after.strength) {
+    differences.push(
+      `strength ${after.strength ?? 'not entered'} (was ${before.strength ?? 'not entered'})`,
+    );
+  }
+  if (newAmounts.size === 0 && before.doseAmount !== after.doseAmount) {
+    differences.push(
+      `amount ${formatAmount(after.doseAmount)} (was ${formatAmount(before.doseAmount)})`,
+    );
+  }
+  for (const [time, amount] of newAmounts) {
+    const oldAmount = oldAmounts.get(time) ?? amount;
+    if (oldAmount !== amount) differences.push(`${amount} at ${time} (was ${oldAmount})`);
+  }
+
+  const formatDoses = (doses: [string, string][]) =>
+    doses.map(([time, amount]) => `${amount} at ${time}`).join(', ');
+  const addedDoses = [...newAmounts].filter(([time]) => !oldAmounts.has(time));
+  const removedDoses = [...oldAmounts].filter(([time]) => !newAmounts.has(time));
+  if (addedDoses.length > 0) differences.push(`added ${formatDoses(addedDoses)}`);
+  if (removedDoses.length > 0) differences.push(`removed ${formatDoses(removedDoses)}`);
+  return differences;
+}
+
+/** Moving an expired end date to the future restarts a medication, as Resume does. */
+function isRestart(previous: ScheduleRevision, revision: ScheduleRevision): boolean {
+  if (revision.kind !== 'changed') return revision.kind === 'resumed';
+  const day = getRevisionDay(revision);
+  return (previous.endDate ?? day) < day && (revision.endDate ?? day) >= day;
+}
+
+function listChanges({ name, startDate, scheduleHistory }: Medication): MedicationChange[] {
+  const changes: MedicationChange[] = [];
+  function addChange(day: DayKey, kind: MedicationChange['kind'], differences: string[] = []) {
+    changes.push({ day, name, kind, differences });
+  }
+
+  addChange(startDate, 'started');
+  scheduleHistory.forEach((revision, index) => {
+    const previous = scheduleHistory[index - 1];
+    const next = scheduleHistory[index + 1];
+    const day = getRevisionDay(revision);
+    if (revision.kind === 'stopped') {
+      if (previous?.kind !== 'stopped') addChange(day, 'stopped');
+      return;
+    }
+    if (previous && isRestart(previous, revision)) addChange(day, 'restarted');
+    const differences = previous ? listDifferences(previous, revision) : [];
+    if (differences.length > 0) addChange(day, 'changed', differences);
+    if (revision.endDate !== null && (!next || isRestart(revision, next))) {
+      addChange(revision.endDate, 'stopped');
+    }
+  });
+
+  const lastChange = changes.at(-1);
+  const wasNeverStarted = lastChange?.kind === 'stopped' && lastChange.day < startDate;
+  return wasNeverStarted ? [] : changes.filter(({ day }) => day >= startDate);
+}
+
+/** Lists the changes dated within `range`, in ascending order. */
+export function listMedicationChanges(
+  medications: readonly Medication[],
+  range: DayRange,
+): MedicationChange[] {
+  return medications
+    .flatMap(listChanges)
+    .filter(({ day }) => day >= range.from && day <= range.to)
+    .sort((first, second) => Date.parse(first.day) - Date.parse(second.day));
+}
