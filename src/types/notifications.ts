@@ -1,23 +1,6 @@
-import type { ClockTime, DayKey, Instant } from '../domain/time/calendar';
+import type { ReminderRequest } from '../domain/reminders/request';
+import type { ClockTime, Instant } from '../domain/time/calendar';
 import type { Unsubscribe } from './device';
-
-export type ReminderTrigger =
-  /** Repeats at a wall-clock time, with no end date. */
-  | { type: 'daily'; time: ClockTime }
-  /** Fires once at a wall-clock time; `at` is that time in the current time zone. */
-  | { type: 'calendar'; day: DayKey; time: ClockTime; at: Instant }
-  /** Fires once at a fixed instant. */
-  | { type: 'instant'; at: Instant };
-
-export interface ReminderRequest {
-  /** Scheduling an `id` again replaces the pending request. */
-  id: string;
-  title: string;
-  body: string;
-  trigger: ReminderTrigger;
-  /** The round that Taken and Snooze apply to; `null` shows no actions. */
-  roundTime: ClockTime | null;
-}
 
 export interface ReminderResponse {
   action: 'taken' | 'snooze' | 'open';

@@ -6,8 +6,8 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import type { ReminderRequest, ReminderTrigger } from '../../../domain/reminders/request';
 import type { ClockTime } from '../../../domain/time/calendar';
-import type { ReminderRequest, ReminderTrigger } from '../../../types/notifications';
 import { REMINDER_CHANNEL_ID, ROUND_CATEGORY_ID } from './presentation';
 
 /** iOS truncates a trigger date to whole seconds, and throws unless the result is in the future. */
@@ -17,6 +17,10 @@ function toTriggerInput(trigger: ReminderTrigger): SchedulableNotificationTrigge
   const channelId = REMINDER_CHANNEL_ID;
   if (trigger.type === 'daily') {
     return { type: SchedulableTriggerInputTypes.DAILY, ...splitTime(trigger.time), channelId };
+  }
+  if (trigger.type === 'weekly') {
+    const { weekday, time } = trigger;
+    return { type: SchedulableTriggerInputTypes.WEEKLY, weekday, ...splitTime(time), channelId };
   }
   // Only iOS has a one-off trigger that follows a change of time zone.
   if (trigger.type === 'calendar' && Platform.OS === 'ios') {
@@ -32,7 +36,7 @@ function splitTime(time: ClockTime): { hour: number; minute: number } {
 }
 
 export function hasTriggerExpired(trigger: ReminderTrigger): boolean {
-  return trigger.type !== 'daily' && trigger.at < Date.now() + MINIMUM_LEAD_TIME_MS;
+  return 'at' in trigger && trigger.at < Date.now() + MINIMUM_LEAD_TIME_MS;
 }
 
 export function toRequestInput(request: ReminderRequest): NotificationRequestInput {

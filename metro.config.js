@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const tsx = require('tsx/cjs/api');
+
+const { readBuildSettings } = tsx.require('./src/adapters/device/buildSettings.ts', __filename);
+
+// Xcode and Gradle bundle through this file, so missing settings fail a native build too.
+readBuildSettings();
+
+module.exports = getDefaultConfig(__dirname);
