@@ -1,5 +1,6 @@
 import type { DiaryEvents, OffPeriod } from '../records/events';
-import { getEpochDay } from '../time/calendar';
+import { getEpochDay, type DayKey } from '../time/calendar';
+import { formatEventTime } from '../time/eventTime';
 import { collectOffDays } from './offTime';
 
 /** What the diary states about one day's off time. */
@@ -18,4 +19,12 @@ export function getTodayOffStatus(
     ({ at, offsetMinutes }) => getEpochDay(at, offsetMinutes) === todayEpochDay,
   );
   return isStated ? 'no-off-time' : 'not-stated';
+}
+
+export function formatLastOffEnd(periods: readonly OffPeriod[], today: DayKey): string {
+  const lastEndAt = Math.max(...periods.map(({ endAt }) => endAt ?? -Infinity));
+  const period = periods.find(({ endAt }) => endAt === lastEndAt);
+  if (!period) return 'No off period has ended yet';
+  const offsetMinutes = period.endOffsetMinutes ?? period.offsetMinutes;
+  return `Last off period ended at ${formatEventTime(lastEndAt, offsetMinutes, today)}`;
 }

@@ -1,3 +1,4 @@
+import { pickChangedFields } from '../../domain/input/changedFields';
 import {
   getEventInstant,
   type DiaryEvent,
@@ -67,8 +68,5 @@ export function mergeEdit<Event extends DiaryEvent>(
   original: Event,
   edited: Partial<Event>,
 ): Event {
-  const changedFields = Object.entries(edited).filter(
-    ([field, value]) => value !== original[field as keyof Event],
-  );
-  return { ...stored, ...Object.fromEntries(changedFields) };
+  return { ...stored, ...pickChangedFields<Partial<Event>>(original, edited) };
 }

@@ -1,7 +1,8 @@
-import { createTombstone, type EntityRecord } from '../../domain/records/entities';
+import type { EntityRecord } from '../../domain/records/entities';
 import type { EventEntity } from '../../domain/records/events';
 import { createSuccess, type Result } from '../../domain/refusal';
-import { defineCommand, type CommandContext } from './command';
+import type { CommandContext } from './command';
+import { deleteEvents } from './eventCommands';
 
 /** The outcome of a logging command. */
 export interface LogReceipt {
@@ -10,13 +11,6 @@ export interface LogReceipt {
   /** Absent when the command changed nothing. */
   undo?: () => Promise<Result>;
 }
-
-const deleteEvents = defineCommand(
-  async ({ repository }, events: readonly EntityRecord<EventEntity>[]) => {
-    await repository.save(events.map(createTombstone));
-    return createSuccess(undefined);
-  },
-);
 
 /** Saves new `events` from inside a command. The receipt's `undo` deletes them. */
 export async function saveNewEvents(

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+
+import { useRecentEvents } from '../../hooks/useRecentEvents';
+import { QueryStatus } from '../common/QueryStatus';
+import { Sheet } from '../common/Sheet';
+import { DoseSheet } from './DoseSheet';
+import { MainButton } from './MainButton';
+
+function DoseSheetLoader({ onClose }: { onClose: () => void }) {
+  const query = useRecentEvents();
+  if (query.status === 'ready') return <DoseSheet events={query.events} onClose={onClose} />;
+  // Presenting nothing while loading avoids replacing one native modal with another.
+  if (query.status === 'loading') return null;
+  return (
+    <Sheet title="What did you take?" onClose={onClose}>
+      <QueryStatus query={query} />
+    </Sheet>
+  );
+}
+
+export function DoseButton() {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <MainButton
+        variant="dose"
+        icon="medical-outline"
+        label="Took dose"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <DoseSheetLoader onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { getRoundsRange, listRounds, type Round } from '../../domain/adherence/rounds';
+import { getMatchingRange } from '../../domain/adherence/matchDoses';
+import { checkDuplicateDose } from '../../domain/doses/checkDose';
+import type { DoseLog } from '../../domain/records/events';
+import { createFailure, createSuccess, type Refusal, type Result } from '../../domain/refusal';
+import { getLocalDay, listMonths, type DayKey } from '../../domain/time/calendar';
+import { checkEventTime, formatEventTime } from '../../domain/time/eventTime';
+import { loadEvents } from '../loadEvents';
+import type { CommandContext } from './command';
+import { loadEventsAround } from './eventRecords';
+import { saveNewEvents, type LogReceipt } from './logReceipt';
+
+interface DoseCheckOptions {
+  /** The stored version of an edited log. */
+  stored?: DoseLog;
+  /** True once the user has answered yes to the duplicate question. */
+  allowDuplicate?: boolean;
+}
+
+/** Lists the rounds of `day` and its adjacent days, from the stored records. */
+export async function loadRounds(
+  { repository, clock }: CommandContext,
+  day: DayKey,
+): Promise<Round[]> {
+  const range = getRoundsRange(day);
+  const events = await loadEvents(repository, listMonths(getMatchingRange(range)));
+  const { medications } = repository.store.getState();
+  return listRounds({ medications, events, range, now: clock.now(), zone: clock });
+}
+
+/** Checks only what differs from `stored`, so that editing a note raises no question again. */
+async function findDoseRefusal(
+  context: CommandContext,
+  log: DoseLog,
+  { stored, allowDuplicate }: DoseCheckOptions,
+): Promise<Refusal | null> {
+  const isSameTime = log.takenAt === stored?.takenAt;
+  const timeRefusal = isSameTime
+    ? null
+    : checkEventTime(log.takenAt, context.clock.now(), 'takenAt');
+  if (timeRefusal) return timeRefusal;
+
+  const isSameDose =
+    isSameTime && log.medicationId === stored.medicationId && log.status === stored.status;
+  if (allowDuplicate || isSameDose) return null;
+  const { doseLogs } = await loadEventsAround(context, log.takenAt);
+  return checkDuplicateDose(log, doseLogs);
+}
+
+export async function writeDoseLog(
+  context: CommandContext,
+  record: DoseLog,
+  options: DoseCheckOptions,
+): Promise<Result> {
+  const refusal = await findDoseRefusal(context, record, options);
+  if (refusal) return createFailure(refusal);
+  await context.repository.save([{ entity: 'doseLogs', record }]);
+  return createSuccess(undefined);
+}
+
+/** Saves new `logs`, which share one time and status, or none if one of them is refused. */
+export async function writeNewDoseLogs(
+  context: CommandContext,
+  logs: readonly DoseLog[],
+  options: DoseCheckOptions,
+): Promise<Result<LogReceipt>> {
+  const [firstLog] = logs;
+  if (!firstLog) return createSuccess({ message: 'Nothing is left to log for that time' });
+  for (const log of logs) {
+    const refusal = await findDoseRefusal(context, log, options);
+    if (refusal) return createFailure(refusal);
+  }
+
+  const today = getLocalDay(context.clock.now(), context.clock);
+  const time = formatEventTime(firstLog.takenAt, firstLog.offsetMinutes, today);
+  const subject = logs.length === 1 ? firstLog.medicationName : `${logs.length} medications`;
+  const outcome = firstLog.status === 'skipped' ? 'as skipped' : `at ${time}`;
+  const events = logs.map((record) => ({ entity: 'doseLogs' as const, record }));
+  return saveNewEvents(context, events, `${subject} logged ${outcome}`);
+}
