@@ -1,0 +1,97 @@
+import { listPeriodMedications, selectDoseLogs } from '../medications/periodMedications';
+import type { DiaryEvents, DoseLog } from '../records/events';
+import type { Medication } from '../records/medication';
+import {
+  addDays,
+  countDays,
+  toDayKey,
+  toEpochDay,
+  type DayRange,
+  type Instant,
+  type TimeZone,
+} from '../time/calendar';
+import { findSettlingLogs, matchLogsByTime } from './assignLogs';
+import {
+  listDoseOccurrences,
+  type CalendarDay,
+  type DoseOccurrence,
+  type ScheduledDose,
+} from './scheduledDoses';
+import { createScheduleResolver, hasMatchWindowClosed } from './scheduleResolver';
+
+export interface MatchInput {
+  /** Includes stopped and deleted medications. */
+  medications: readonly Medication[];
+  /** Must cover `getMatchingRange(range)`, and may cover more. */
+  events: DiaryEvents;
+  range: DayRange;
+  now: Instant;
+  zone: TimeZone;
+}
+
+export interface DoseMatches {
+  /** The doses scheduled on the days of the range, upcoming ones included, ascending by time. */
+  scheduledDoses: ScheduledDose[];
+  /** The taken logs of the range that match no scheduled dose, ascending by time. */
+  unscheduledLogs: DoseLog[];
+}
+
+/** Extends `range` by a day at each end, because a log can match a dose across midnight. */
+export function getMatchingRange(range: DayRange): DayRange {
+  return { from: addDays(range.from, -1), to: addDays(range.to, 1) };
+}
+
+function listCalendarDays(range: DayRange): CalendarDay[] {
+  const firstDay = toEpochDay(range.from);
+  return Array.from({ length: countDays(range) }, (_value, index) => ({
+    epochDay: firstDay + index,
+    day: toDayKey(firstDay + index),
+  }));
+}
+
+function attachLogs(
+  occurrences: readonly DoseOccurrence[],
+  logs: readonly DoseLog[],
+  now: Instant,
+): ScheduledDose[] {
+  const takenLogs = logs.filter((log) => log.status === 'taken');
+  const matchedLogs = matchLogsByTime(occurrences, takenLogs);
+  const settlingLogs = findSettlingLogs(occurrences, logs);
+
+  return occurrences.map((occurrence) => {
+    const { medication, day, time, at, amount } = occurrence;
+    const takenLog = matchedLogs.get(occurrence) ?? null;
+    const settlingLog = settlingLogs.get(occurrence) ?? null;
+    const skippedLog = !takenLog && settlingLog?.status === 'skipped' ? settlingLog : null;
+    const isCounted = takenLog !== null || hasMatchWindowClosed(at, now);
+    return { medication, day, time, at, amount, takenLog, skippedLog, settlingLog, isCounted };
+  });
+}
+
+function isUnmatchedBeforeEntry({ medication, at, takenLog }: ScheduledDose): boolean {
+  return !takenLog && at < (medication.scheduleHistory[0]?.effectiveAt ?? 0);
+}
+
+/** Matches each medication's logs to its scheduled doses, one to one. */
+export function matchDoses({ medications, events, range, now, zone }: MatchInput): DoseMatches {
+  const matchingRange = getMatchingRange(range);
+  const days = listCalendarDays(matchingRange);
+  const logs = selectDoseLogs(events.doseLogs, matchingRange);
+  const resolveTime = createScheduleResolver(events, now, zone);
+
+  const doses = listPeriodMedications(medications, logs, range).flatMap((medication) => {
+    const medicationLogs = logs.filter((log) => log.medicationId === medication.id);
+    return attachLogs(listDoseOccurrences(medication, days, resolveTime), medicationLogs, now);
+  });
+  const matchedLogs = new Set(doses.map((dose) => dose.takenLog));
+
+  return {
+    scheduledDoses: doses
+      .filter((dose) => dose.day >= range.from && dose.day <= range.to)
+      .filter((dose) => !isUnmatchedBeforeEntry(dose))
+      .sort((first, second) => first.at - second.at),
+    unscheduledLogs: selectDoseLogs(logs, range).filter(
+      (log) => log.status === 'taken' && !matchedLogs.has(log),
+    ),
+  };
+}

@@ -1,0 +1,33 @@
+import type { Medication } from '../records/medication';
+import { getLocalDay, type DayKey, type Instant, type TimeZone } from '../time/calendar';
+
+export type MedicationStatus = 'upcoming' | 'active' | 'stopped';
+
+/** True after Stop or Delete, which take effect at once, whereas an end date includes its day. */
+export function isExplicitlyStopped({ deleted, scheduleHistory }: Medication): boolean {
+  return deleted || scheduleHistory.at(-1)?.kind === 'stopped';
+}
+
+export function getMedicationStatus(medication: Medication, today: DayKey): MedicationStatus {
+  const hasEnded = medication.endDate !== null && medication.endDate < today;
+  if (hasEnded || isExplicitlyStopped(medication)) return 'stopped';
+  return medication.startDate > today ? 'upcoming' : 'active';
+}
+
+/** Orders medications by the time of entry, which is the same on every device. */
+export function compareMedications(first: Medication, second: Medication): number {
+  const getEntryInstant = ({ scheduleHistory }: Medication) => scheduleHistory[0]?.effectiveAt ?? 0;
+  return getEntryInstant(first) - getEntryInstant(second) || (first.id < second.id ? -1 : 1);
+}
+
+/** Lists the medications in use at `now`, in order of entry. */
+export function listActiveMedications(
+  medications: readonly Medication[],
+  now: Instant,
+  zone: TimeZone,
+): Medication[] {
+  const today = getLocalDay(now, zone);
+  return medications
+    .filter((medication) => getMedicationStatus(medication, today) === 'active')
+    .sort(compareMedications);
+}
