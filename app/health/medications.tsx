@@ -1,0 +1,6 @@
+import { MedicationList } from '../../src/components/medications/MedicationList';
+import { RemindersRow } from '../../src/components/reminders/RemindersRow';
+
+export function MedicationsScreen() {
+  return <MedicationList listHeader={<RemindersRow />} />;
+}
