@@ -1,0 +1,5 @@
+import { ReminderSettings } from '../../src/components/reminders/ReminderSettings';
+
+export function RemindersScreen() {
+  return <ReminderSettings />;
+}

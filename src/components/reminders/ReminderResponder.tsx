@@ -1,0 +1,83 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useCommandContext } from '../../contexts/AccountContext';
+import { usePlatform } from '../../contexts/PlatformContext';
+import { useToaster } from '../../contexts/ToastContext';
+import type { Round } from '../../domain/adherence/rounds';
+import { formatRoundTitle } from '../../domain/reminders/content';
+import { resolveReminder } from '../../domain/reminders/resolveReminder';
+import { createSnooze } from '../../domain/reminders/snoozes';
+import { getClockTime, getLocalDay, type Instant } from '../../domain/time/calendar';
+import { useLogFeedback } from '../../hooks/useLogFeedback';
+import { logRound } from '../../services/commands/doseCommands';
+import { loadRounds } from '../../services/commands/doseWrites';
+import type { ReminderResponse } from '../../types/notifications';
+import { LateTakenSheet } from './LateTakenSheet';
+import { useReminderService } from './useReminderService';
+
+interface ReminderResponderProps {
+  /** Called when the user taps a reminder itself, rather than one of its actions. */
+  onOpen: () => void;
+}
+
+/** Handles Taken and Snooze. */
+export function ReminderResponder({ onOpen }: ReminderResponderProps) {
+  const { clock, notifications } = usePlatform();
+  const context = useCommandContext();
+  const service = useReminderService();
+  const toaster = useToaster();
+  const showResult = useLogFeedback();
+  const [lateRound, setLateRound] = useState<Round | null>(null);
+
+  async function logTaken({ day, time }: Round, takenAt: Instant) {
+    setLateRound(null);
+    const result = await logRound(context, { day, time, takenAt });
+    // A repeated response logs nothing, and must not replace the first one's Undo.
+    if (!result.ok || result.value.undo) showResult(result);
+  }
+
+  async function snoozeRound(round: Round) {
+    const snooze = createSnooze(round, clock.now());
+    const snoozeTime = getClockTime(snooze.at, clock.getOffsetMinutes(snooze.at));
+    if (await service.snoozeRound(snooze)) toaster.showSuccess(`Snoozed until ${snoozeTime}`);
+    else toaster.showError('That reminder could not be snoozed, so it will not repeat.');
+  }
+
+  const handleResponse = useEffectEvent(async (response: ReminderResponse) => {
+    if (response.action === 'open') return onOpen();
+    const rounds = await loadRounds(context, getLocalDay(clock.now(), clock));
+    const reminder = resolveReminder(response, rounds, clock.now());
+
+    switch (reminder.state) {
+      case 'already-logged':
+        return toaster.showSuccess(`${formatRoundTitle(response.roundTime)} is already logged`);
+      case 'out-of-date':
+        return toaster.showError('That reminder is out of date. Nothing has been changed.');
+      case 'current':
+      case 'late':
+        if (response.action === 'snooze') return snoozeRound(reminder.round);
+        if (reminder.state === 'late') return setLateRound(reminder.round);
+        return logTaken(reminder.round, clock.now());
+    }
+  });
+
+  useEffect(
+    () =>
+      notifications.subscribeToResponses((response) => {
+        handleResponse(response).catch(() => {
+          toaster.showError('Your records could not be read just now. Nothing has been logged.');
+        });
+      }),
+    [notifications, toaster],
+  );
+
+  return (
+    lateRound && (
+      <LateTakenSheet
+        round={lateRound}
+        onLog={(takenAt) => logTaken(lateRound, takenAt)}
+        onClose={() => setLateRound(null)}
+      />
+    )
+  );
+}
