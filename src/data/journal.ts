@@ -1,0 +1,82 @@
+import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+
+import { ENTITY_NAMES, type EntityRecord } from '../domain/records/entities';
+import {
+  readSegment,
+  SEGMENT_KEY_PREFIX,
+  segmentSummarySchema,
+  summariseSegment,
+} from './outboxSegment';
+import { isStoredRecord, type StoredRecord } from './partition';
+import { PULL_STATE_KEY } from './pullState';
+import type { ValueStore } from './valueStore';
+
+const JOURNAL_KEY = 'journal';
+
+const journalEntrySchema = z.object({
+  change: z
+    .object({ entity: z.enum(ENTITY_NAMES), record: z.custom<StoredRecord>(isStoredRecord) })
+    .transform((change) => change as EntityRecord),
+  addTo: z.array(z.string()),
+  removeFrom: z.array(z.string()),
+  needsUpload: z.boolean(),
+});
+
+const journalStateSchema = z.object({
+  /** Changes that the outbox segments and the partitions may not hold yet, oldest first. */
+  entries: z.array(journalEntrySchema),
+  /** The outbox segments, oldest first. */
+  segments: z.array(segmentSummarySchema),
+  /** Partitions that were quarantined and are not yet refilled. */
+  damagedPartitions: z.array(z.string()),
+});
+
+export type JournalEntry = z.infer<typeof journalEntrySchema>;
+type JournalState = z.infer<typeof journalStateSchema>;
+
+const EMPTY_STATE: JournalState = { entries: [], segments: [], damagedPartitions: [] };
+
+/** Finds the outbox segments by key. A full restore replaces the lost `damagedPartitions`. */
+async function rebuildState(values: ValueStore, damagedText: string): Promise<JournalState> {
+  const suffixes = await values.listSuffixes(SEGMENT_KEY_PREFIX);
+  const indexes = suffixes.map(Number).filter(Number.isInteger);
+  const state: JournalState = { ...EMPTY_STATE, segments: [] };
+  for (const index of indexes.sort((first, second) => first - second)) {
+    const segment = await readSegment(values, index);
+    state.segments.push(summariseSegment(index, segment.status === 'intact' ? segment.data : []));
+  }
+  await values.quarantine(JOURNAL_KEY, damagedText);
+  await values.remove(PULL_STATE_KEY);
+  await values.write(JOURNAL_KEY, state);
+  return state;
+}
+
+async function readState(values: ValueStore): Promise<JournalState> {
+  const result = await values.read(JOURNAL_KEY, (data) => journalStateSchema.parse(data));
+  if (result.status === 'damaged') return rebuildState(values, result.text);
+  return result.status === 'intact' ? result.data : EMPTY_STATE;
+}
+
+/** The write-ahead log and head of the outbox: one small value whose write commits a change. */
+export async function openJournal(values: ValueStore) {
+  let state = await readState(values);
+  let hasFailedWrite = false;
+
+  return {
+    /** Held from reading the state until `write` has resolved. */
+    mutex: new Mutex(),
+    getState: () => state,
+    /** A write that reported failure may still have reached storage, until the next one does. */
+    hasFailedWrite: () => hasFailedWrite,
+    async write(patch: Partial<JournalState>): Promise<void> {
+      const nextState = { ...state, ...patch };
+      hasFailedWrite = true;
+      await values.write(JOURNAL_KEY, nextState);
+      hasFailedWrite = false;
+      state = nextState;
+    },
+  };
+}
+
+export type Journal = Awaited<ReturnType<typeof openJournal>>;
