@@ -1,0 +1,75 @@
+import type { EntityName, EntityRecord } from '../../src/domain/records/entities';
+import {
+  RemoteError,
+  type ListedDocument,
+  type PageQuery,
+  type Position,
+  type RemoteDocument,
+  type RemoteStore,
+} from '../../src/types/remote';
+
+export interface ServerDocument extends RemoteDocument {
+  /** In microseconds. */
+  syncedAt: number;
+}
+
+export interface MemoryDatabase {
+  isReachable: boolean;
+  isAccountActive: (userId: string) => boolean;
+  getCollection: (userId: string, entity: EntityName) => ReadonlyMap<string, ServerDocument>;
+  commitWrite: (userId: string, change: EntityRecord) => void;
+}
+
+function comparePositions(first: Position, second: Position): number {
+  if (first.value !== second.value) return first.value - second.value;
+  if (first.id === second.id) return 0;
+  return first.id < second.id ? -1 : 1;
+}
+
+/** A client of the memory server. */
+export function createMemoryRemote(
+  database: MemoryDatabase,
+  isSignedIn: (userId: string) => boolean,
+): RemoteStore {
+  function checkAccess(userId: string): void {
+    if (!isSignedIn(userId)) throw new RemoteError('sign-in-required');
+    if (!database.isReachable) throw new RemoteError('unreachable');
+  }
+
+  function listAll(userId: string, entity: EntityName, orderBy: PageQuery['orderBy']) {
+    checkAccess(userId);
+    const documents = [...database.getCollection(userId, entity).values()];
+    return documents.map(({ id, data, syncedAt }): ListedDocument => {
+      const value = orderBy === 'syncedAt' ? syncedAt : Number(data[orderBy]);
+      return { id, data, position: { value, id } };
+    });
+  }
+
+  return {
+    async isAccountActive(userId) {
+      checkAccess(userId);
+      return database.isAccountActive(userId);
+    },
+    async writeRecord(userId, change) {
+      checkAccess(userId);
+      database.commitWrite(userId, change);
+    },
+    async readDocument(userId, entity, id) {
+      checkAccess(userId);
+      const document = database.getCollection(userId, entity).get(id);
+      return document ? { id, data: document.data } : null;
+    },
+    async listDocuments(userId, { entity, orderBy, direction, after, limit }) {
+      const sign = direction === 'asc' ? 1 : -1;
+      return listAll(userId, entity, orderBy)
+        .filter(({ position }) => !after || sign * comparePositions(position, after) > 0)
+        .sort((first, second) => sign * comparePositions(first.position, second.position))
+        .slice(0, limit);
+    },
+    async countDocuments(userId, entity, range) {
+      return listAll(userId, entity, 'syncedAt')
+        .filter(({ position }) => !range?.after || comparePositions(position, range.after) > 0)
+        .filter(({ position }) => !range || comparePositions(position, range.through) <= 0).length;
+    },
+  };
+}
