@@ -1,0 +1,59 @@
+import { computeCodeHash, getAttemptRef, isCodeExpired } from './attempt';
+import type { AuthorizationRequest } from './authorizationRequest';
+import {
+  appendTime,
+  getDocumentExpiry,
+  getRetryDelay,
+  MAX_TRIES_PER_CODE,
+  WRONG_CODES_PER_DAY,
+} from './limits';
+import { getCollection, type AttemptDocument } from '../collections';
+import { areSecretsEqual } from '../hashing';
+import type { SignInServices } from '../services';
+
+export type CodeRejection =
+  | { status: 'wrong'; remainingTries: number }
+  | { status: 'expired' }
+  | { status: 'limited'; retryDelayMs: number };
+
+export interface VerifiedCode {
+  status: 'verified';
+  attempt: AttemptDocument;
+  email: string;
+}
+
+/** Counts each distinct wrong code once, in a transaction, so that a double submit costs no try. */
+export function verifyCode(
+  { firestore, hashKey, getTime }: SignInServices,
+  request: AuthorizationRequest,
+  code: string,
+): Promise<VerifiedCode | CodeRejection> {
+  const attemptRef = getAttemptRef(firestore, request);
+
+  return firestore.runTransaction(async (transaction): Promise<VerifiedCode | CodeRejection> => {
+    const now = getTime();
+    const attempt = (await transaction.get(attemptRef)).data();
+    if (!attempt || isCodeExpired(attempt, now)) return { status: 'expired' };
+    const remainingTries = MAX_TRIES_PER_CODE - attempt.wrongCodeHashes.length;
+    if (remainingTries === 0) return { status: 'wrong', remainingTries };
+
+    const limitRef = getCollection(firestore, 'signInLimits').doc(attempt.limitId);
+    const limit = (await transaction.get(limitRef)).data();
+    const retryDelayMs = getRetryDelay(limit?.wrongCodeTimes, WRONG_CODES_PER_DAY, now);
+    if (retryDelayMs > 0) return { status: 'limited', retryDelayMs };
+
+    const codeHash = computeCodeHash(hashKey, attempt.nonce, code);
+    if (areSecretsEqual(codeHash, attempt.codeHash) && attempt.email !== null) {
+      return { status: 'verified', attempt, email: attempt.email };
+    }
+    if (attempt.wrongCodeHashes.includes(codeHash)) return { status: 'wrong', remainingTries };
+
+    transaction.update(attemptRef, { wrongCodeHashes: [...attempt.wrongCodeHashes, codeHash] });
+    transaction.set(limitRef, {
+      ...limit,
+      wrongCodeTimes: appendTime(limit?.wrongCodeTimes, WRONG_CODES_PER_DAY, now),
+      expiresAt: getDocumentExpiry(now),
+    });
+    return { status: 'wrong', remainingTries: remainingTries - 1 };
+  });
+}
