@@ -1,5 +1,5 @@
-import { Page } from '../../src/components/common/Page';
+import { Consultation } from '../../src/components/consultation/Consultation';
 
 export function ConsultationScreen() {
-  return <Page>{null}</Page>;
+  return <Consultation />;
 }

@@ -24,10 +24,10 @@ export function describeOtherDoses({ adherence }: Summary): string {
   return `Counted separately: ${formatCount(unscheduledCount, 'unscheduled dose')}, ${skippedCount} skipped.`;
 }
 
-export function describeTimingMedications({ chosenTimingMedications }: Summary): string {
-  if (!chosenTimingMedications) return 'Counts all medications except patches.';
-  if (chosenTimingMedications.length === 0) return 'No medications are chosen.';
-  const names = chosenTimingMedications.map(({ name, strength }) =>
+export function describeTimingMedications({ timingSelection }: Summary): string {
+  if (timingSelection.isDefault) return 'Counts all medications except patches.';
+  if (timingSelection.selected.length === 0) return 'No medications are chosen.';
+  const names = timingSelection.selected.map(({ name, strength }) =>
     formatMedicationName(name, strength),
   );
   return `Counts ${names.join(', ')}.`;

@@ -19,14 +19,6 @@ export interface DoseTiming {
   doseToOffEnd: TimingMedian;
 }
 
-/** A `chosenIds` of `null` is the default: every medication except patches. */
-export function selectTimingMedications(
-  medications: readonly Medication[],
-  chosenIds: readonly string[] | null,
-): Medication[] {
-  return medications.filter(({ id, form }) => chosenIds?.includes(id) ?? form !== 'patch');
-}
-
 function computeMedian(observations: readonly number[]): TimingMedian {
   const observationCount = observations.length;
   if (observationCount < MIN_TIMING_OBSERVATIONS) return { observationCount, minutes: null };

@@ -33,9 +33,13 @@ function shiftDay(day: DayKey, { amount, unit }: PeriodLength, stepCount: number
     .format('YYYY-MM-DD');
 }
 
+function clampRange({ from, to }: DayRange, lastDay: DayKey): DayRange {
+  return { from: from > lastDay ? lastDay : from, to: to > lastDay ? lastDay : to };
+}
+
 /** Consecutive values of `stepCount` give adjacent ranges. */
 export function resolvePeriod({ base, stepCount }: PeriodSelection, today: DayKey): DayRange {
-  if (typeof base !== 'string') return shiftRange(base, stepCount);
+  if (typeof base !== 'string') return clampRange(shiftRange(base, stepCount), today);
   const tomorrow = addDays(today, 1);
   return {
     from: shiftDay(tomorrow, PRESET_LENGTHS[base], stepCount - 1),
@@ -62,5 +66,5 @@ function findRangeError({ from, to }: DayRange, today: DayKey): string | null {
 export function parseCustomRange(range: DayRange, today: DayKey): Result<DayRange> {
   const message = findRangeError(range, today);
   if (message !== null) return createFailure({ code: 'invalid', message });
-  return createSuccess({ from: range.from, to: range.to > today ? today : range.to });
+  return createSuccess(clampRange(range, today));
 }

@@ -14,7 +14,7 @@ import {
 } from '../time/calendar';
 import { computeAdherence, type Adherence } from './adherence';
 import { listSummaryDays, type SummaryDay } from './days';
-import { computeDoseTiming, selectTimingMedications, type DoseTiming } from './doseTiming';
+import { computeDoseTiming, type DoseTiming } from './doseTiming';
 import { listMedicationChanges, type MedicationChange } from './medicationChanges';
 import {
   computeOffAverage,
@@ -27,6 +27,7 @@ import {
 import { listOffEpisodes, selectOffEpisodes, type OffEpisode } from './offEpisodes';
 import { shiftRange } from './period';
 import { countSymptoms, type SymptomCount } from './symptomCounts';
+import { resolveTimingSelection, type TimingSelection } from './timingSelection';
 import { listScheduledTimes, listTypicalHours, type TypicalDay } from './typicalDay';
 
 export interface SummaryInput {
@@ -64,8 +65,7 @@ export interface Summary extends PeriodFigures {
   yearlyAverages: CalendarAverage[];
   typicalDay: TypicalDay;
   doseTiming: DoseTiming;
-  /** The medications that the user chose for `doseTiming`; `null` for the default. */
-  chosenTimingMedications: Medication[] | null;
+  timingSelection: TimingSelection;
   takenDoses: DoseLog[];
   currentMedications: Medication[];
   medicationChanges: MedicationChange[];
@@ -95,8 +95,10 @@ export function buildSummary(input: SummaryInput): Summary {
   const doseLogs = selectDoseLogs(events.doseLogs, range);
   const periodMedications = listPeriodMedications(medications, doseLogs, range);
   const medicationChanges = listMedicationChanges(periodMedications, range);
-  const chosenIds = profile?.timingMedicationIds ?? null;
-  const timingMedications = selectTimingMedications(periodMedications, chosenIds);
+  const timingSelection = resolveTimingSelection(
+    periodMedications,
+    profile?.timingMedicationIds ?? null,
+  );
 
   return {
     ...figures,
@@ -110,8 +112,8 @@ export function buildSummary(input: SummaryInput): Summary {
     },
     monthlyAverages: listMonthlyAverages(offTime, range),
     yearlyAverages: listYearlyAverages(offTime, range),
-    doseTiming: computeDoseTiming(figures.offEpisodes, events.doseLogs, timingMedications),
-    chosenTimingMedications: chosenIds && timingMedications,
+    doseTiming: computeDoseTiming(figures.offEpisodes, events.doseLogs, timingSelection.selected),
+    timingSelection,
     takenDoses: doseLogs.filter((log) => log.status === 'taken'),
     currentMedications: listActiveMedications(medications, now, zone),
     medicationChanges,

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+
+import {
+  resolvePeriod,
+  type PeriodPreset,
+  type PeriodSelection,
+} from '../../domain/summary/period';
+import type { DayKey, DayRange } from '../../domain/time/calendar';
+import { formatDayRange } from '../../domain/time/format';
+import { ChoiceGroup } from '../common/ChoiceGroup';
+import { CustomPeriodSheet } from './CustomPeriodSheet';
+import { StepRow } from './StepRow';
+
+const PERIOD_OPTIONS: { value: PeriodPreset | 'custom'; label: string }[] = [
+  { value: 'two-weeks', label: '2 weeks' },
+  { value: 'one-month', label: '1 month' },
+  { value: 'three-months', label: '3 months' },
+  { value: 'custom', label: 'Custom' },
+];
+
+interface PeriodSelectorProps {
+  selection: PeriodSelection;
+  today: DayKey;
+  onChange: (selection: PeriodSelection) => void;
+}
+
+export function PeriodSelector({ selection, today, onChange }: PeriodSelectorProps) {
+  const [isChoosingRange, setIsChoosingRange] = useState(false);
+  const { base, stepCount } = selection;
+  const range = resolvePeriod(selection, today);
+
+  function selectBase(nextBase: PeriodPreset | DayRange) {
+    setIsChoosingRange(false);
+    onChange({ base: nextBase, stepCount: 0 });
+  }
+
+  return (
+    <>
+      <ChoiceGroup
+        label="Period"
+        isLabelHidden
+        options={PERIOD_OPTIONS}
+        value={typeof base === 'string' ? base : 'custom'}
+        onChange={(value) => (value === 'custom' ? setIsChoosingRange(true) : selectBase(value))}
+      />
+      <StepRow
+        subject="period"
+        label={formatDayRange(range)}
+        hasEarlier
+        hasLater={range.to < today}
+        onStep={(direction) => onChange({ base, stepCount: stepCount + direction })}
+      />
+      {isChoosingRange && (
+        <CustomPeriodSheet
+          initialRange={range}
+          today={today}
+          onSelect={selectBase}
+          onClose={() => setIsChoosingRange(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { useForm } from 'react-hook-form';
+
+import { useCommandContext } from '../../contexts/AccountContext';
+import { useToaster } from '../../contexts/ToastContext';
+import { TEXT_LIMITS } from '../../domain/records/limits';
+import type { QuestionDraft } from '../../domain/summary/questionDraft';
+import { useDiary } from '../../hooks/useDiary';
+import { deleteQuestion, saveQuestion } from '../../services/commands/questionCommands';
+import { FormPage, type ClosingAction } from '../common/FormPage';
+import { FormTextField } from '../common/FormTextField';
+
+interface QuestionFormProps {
+  /** Absent for a new question. */
+  questionId?: string;
+}
+
+export function QuestionForm({ questionId }: QuestionFormProps) {
+  const context = useCommandContext();
+  const toaster = useToaster();
+  const question = useDiary((state) => state.doctorQuestions.find(({ id }) => id === questionId));
+  const form = useForm<QuestionDraft>({ defaultValues: { text: question?.text ?? '' } });
+
+  function createDeleteAction(id: string): ClosingAction {
+    return {
+      label: 'Delete question',
+      question: 'Delete this question?',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+      run: () => deleteQuestion(context, id),
+      successMessage: 'Question deleted',
+    };
+  }
+
+  return (
+    <FormPage
+      title={questionId ? 'Edit question' : 'Add a question'}
+      form={form}
+      onSubmit={(draft) => saveQuestion(context, draft, questionId)}
+      onSaved={() => toaster.showSuccess('Question saved')}
+      closingActions={questionId ? [createDeleteAction(questionId)] : []}
+    >
+      <FormTextField
+        control={form.control}
+        name="text"
+        label="Question for my doctor"
+        hint="It prints with your report."
+        limit={TEXT_LIMITS.question}
+        multiline
+      />
+    </FormPage>
+  );
+}

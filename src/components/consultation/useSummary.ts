@@ -1,0 +1,58 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useRef } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { usePlatform } from '../../contexts/PlatformContext';
+import { buildSummary, type Summary } from '../../domain/summary/summary';
+import { listSummaryMonths } from '../../domain/summary/summaryMonths';
+import { MINUTE_MS, type DayRange } from '../../domain/time/calendar';
+import { useDiary } from '../../hooks/useDiary';
+import { useEvents, type EventsQuery } from '../../hooks/useEvents';
+import { useNow } from '../../hooks/useNow';
+import { useSyncState } from '../../hooks/useSyncState';
+import { hasIncompleteMonth } from '../../services/report/completeness';
+
+/** Adherence changes as match windows close, even when no record does. */
+const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
+
+type SummaryQuery =
+  { status: 'ready'; summary: Summary } | Exclude<EventsQuery, { status: 'ready' }>;
+
+/** Returns `value` while the screen is focused, and its last focused value otherwise. */
+function useFocusedValue<Value>(value: Value): Value {
+  const isFocused = useIsFocused();
+  const lastFocusedValue = useRef(value);
+  useEffect(() => {
+    if (isFocused) lastFocusedValue.current = value;
+  });
+  return isFocused ? value : lastFocusedValue.current;
+}
+
+/** Recomputes only while the screen is focused, so that it never delays logging on Home. */
+export function useSummary({ from, to }: DayRange): SummaryQuery {
+  const { clock } = usePlatform();
+  const selectedRange = useMemo(() => ({ from, to }), [from, to]);
+  const months = useMemo(() => listSummaryMonths(selectedRange), [selectedRange]);
+  const { range, eventsQuery, diary, isIncomplete, refreshedAt } = useFocusedValue({
+    range: selectedRange,
+    eventsQuery: useEvents(months),
+    diary: useDiary(
+      useShallow(({ profile, emergencyCard, medications, doctorQuestions }) => ({
+        profile,
+        emergencyCard,
+        medications,
+        doctorQuestions,
+      })),
+    ),
+    isIncomplete: useSyncState((state) => hasIncompleteMonth(state, months)),
+    refreshedAt: useNow(REFRESH_INTERVAL_MS),
+  });
+
+  return useMemo(() => {
+    if (eventsQuery.status !== 'ready') return eventsQuery;
+    const { events } = eventsQuery;
+    const now = Math.max(refreshedAt, clock.now());
+    const summary = buildSummary({ ...diary, events, isIncomplete, range, now, zone: clock });
+    return { status: 'ready', summary };
+  }, [eventsQuery, diary, isIncomplete, range, refreshedAt, clock]);
+}
