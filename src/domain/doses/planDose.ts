@@ -46,7 +46,11 @@ export function getRegimenAt(medication: Medication, instant: Instant): Regimen 
 }
 
 /** Returns the amount scheduled nearest to `time` within the match window, else `doseAmount`. */
-function getDefaultAmount(medication: Medication, takenAt: Instant, time: ClockTime): number {
+export function getDefaultAmount(
+  medication: Medication,
+  takenAt: Instant,
+  time: ClockTime,
+): number {
   const regimen = getRegimenAt(medication, takenAt);
   const [nearest] = listRegimenDoses(regimen)
     .map((dose) => ({ amount: dose.amount, distance: getClockDistance(dose.time, time) }))
