@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
@@ -15,3 +16,7 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The preset's font scale of 2 would render every test at the largest text size.
+const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE_DIMENSIONS, screen: PHONE_DIMENSIONS });

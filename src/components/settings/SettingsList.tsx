@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { getRegionName } from '../../domain/contacts/regions';
 import { formatTextScale } from '../../domain/textScale';
+import { usePhoneRegion } from '../../hooks/usePhoneRegion';
 import { useSessionState } from '../../hooks/useSessionState';
 import { ActionButton } from '../common/ActionButton';
 import { Card } from '../common/Card';
@@ -16,6 +18,7 @@ interface SettingsListProps {
 
 export function SettingsList({ lockSettings, signOutButton }: SettingsListProps) {
   const navigation = useNavigation();
+  const phoneRegion = usePhoneRegion();
   const textScale = useSessionState((state) => state.appearance.textScale);
   return (
     <>
@@ -48,7 +51,8 @@ export function SettingsList({ lockSettings, signOutButton }: SettingsListProps)
         />
         <ListRow
           icon="call-outline"
-          title="Phone number region"
+          title="Phone country"
+          detail={phoneRegion && getRegionName(phoneRegion)}
           onPress={() => navigation.navigate('PhoneRegion')}
         />
       </SettingsSection>

@@ -1,9 +1,10 @@
 import type { AccountIdentity, SignInMode, SignInResult } from '../../types/auth';
-import type { Session, SignedInPhase } from '../../types/session';
+import type { Session, SessionRecord } from '../../types/session';
 import { openDiary } from './openDiary';
 import { disableQuickUnlock, releaseLock } from './quickUnlock';
 import { getSignedInPhase } from './session';
 import { createSessionRecord, writeSessionRecord } from './sessionStorage';
+import { closeAccount } from './signOut';
 
 export type SignInFailure = 'cancelled' | 'unreachable' | 'refused' | 'storage-failure';
 
@@ -32,15 +33,15 @@ export async function switchAccount(
   const isUnlockOfferPending = await deviceLock.isAvailable().catch(() => false);
   const record = createSessionRecord(identity);
   try {
-    if (previousAccount) {
-      await Promise.all([notifications.cancelAll(), documents.removeTemporaryFiles()]);
-    }
     await session.recordMutex.runExclusive(() => writeSessionRecord(storage, record));
   } catch (error) {
-    console.warn('Account switch failed:', error);
+    console.warn('Session record write failed:', error);
     return { status: 'failed', failure: 'storage-failure' };
   }
-  await previousAccount?.close();
+  if (previousAccount) {
+    await closeAccount(previousAccount);
+    await Promise.allSettled([notifications.cancelAll(), documents.removeTemporaryFiles()]);
+  }
   session.store.setState({ isUnlockOfferPending, isCardRequested: false });
   await openDiary(session, record, { isLocked: false });
   return { status: 'signed-in' };
@@ -53,12 +54,11 @@ export function declineAccountSwitch({ platform }: Session): Promise<void> {
     .catch((error: unknown) => console.warn('Token removal failed:', error));
 }
 
-async function resumeAccount(session: Session, { record, account }: SignedInPhase): Promise<void> {
+async function resumeAccount(session: Session, record: SessionRecord): Promise<void> {
   // Without a device lock, quick unlock would demand a full sign-in at every launch.
   const hasDeviceLock = await session.platform.deviceLock.isAvailable().catch(() => true);
   if (record.isQuickUnlockEnabled && !hasDeviceLock) await disableQuickUnlock(session);
   releaseLock(session);
-  void account.sync.syncNow();
 }
 
 /** Calls `auth.signIn` before any `await`, so that the browser opens as part of the user's tap. */
@@ -72,6 +72,6 @@ export async function signIn(session: Session, mode: SignInMode): Promise<SignIn
   const phase = getSignedInPhase(session);
   if (!phase) return switchAccount(session, identity);
   if (phase.account.userId !== identity.userId) return { status: 'different-account', identity };
-  await resumeAccount(session, phase);
+  await resumeAccount(session, phase.record);
   return { status: 'signed-in' };
 }

@@ -1,7 +1,14 @@
+import type { Account } from '../../types/account';
 import type { Session, SessionRecord, SignedOutReason } from '../../types/session';
 import { eraseAccountData } from '../account';
+import { closeReminders } from '../reminders/reminderService';
 import { getSignedInPhase } from './session';
 import { removeSessionRecord, writeSessionRecord } from './sessionStorage';
+
+/** Resolves once `account` can no longer write to storage or schedule a reminder. */
+export async function closeAccount(account: Account): Promise<void> {
+  await Promise.all([closeReminders(account), account.close()]);
+}
 
 /**
  * Removes everything that the device holds for the account in `record`. Each step is idempotent
@@ -16,7 +23,7 @@ export async function eraseSession(
   const account = getSignedInPhase(session)?.account;
   session.store.setState({ phase: { status: 'erasing' } });
   try {
-    await account?.close();
+    if (account) await closeAccount(account);
     await session.recordMutex.runExclusive(() =>
       writeSessionRecord(storage, { ...record, isErasePending: true }),
     );
