@@ -20,6 +20,11 @@ function recordUnreadableKeys(errors?: readonly (Error | null)[] | null): void {
   }
 }
 
+/** `multiSet` and `multiRemove` reject with an array of errors. */
+function throwFirstError(rejection: unknown): never {
+  throw Array.isArray(rejection) ? rejection[0] : rejection;
+}
+
 // AsyncStorage rejects an empty batch of writes or removals, so those calls are skipped.
 export const deviceStorage: KeyValueStore = {
   async getMany(keys) {
@@ -33,12 +38,13 @@ export const deviceStorage: KeyValueStore = {
 
   async setMany(entries) {
     if (entries.length === 0) return;
-    await AsyncStorage.multiSet(entries.map(([key, value]) => [key, VALUE_PREFIX + value]));
+    const storedEntries = entries.map(([key, value]) => [key, VALUE_PREFIX + value] as const);
+    await AsyncStorage.multiSet(storedEntries).catch(throwFirstError);
   },
 
   async removeMany(keys) {
     if (keys.length === 0) return;
-    await AsyncStorage.multiRemove(keys);
+    await AsyncStorage.multiRemove(keys).catch(throwFirstError);
     keys.forEach((key) => unreadableKeys.delete(key));
   },
 
