@@ -1,25 +1,35 @@
-import { getLocalDay } from '../../domain/time/calendar';
-import type { Account } from '../../types/account';
-import type { Clock } from '../../types/clock';
-import type { SharedFile } from '../../types/device';
 import { isDiaryComplete, readExportMonths, type ExportControls } from './exportSource';
 import { generateCsv } from './generateCsv';
 import { generateJson } from './generateJson';
+import { getLocalDay } from '../../domain/time/calendar';
+import { formatIsoLocalTime } from '../../domain/time/format';
+import type { Account } from '../../types/account';
+import type { Clock } from '../../types/clock';
+import type { SharedFile } from '../../types/device';
 
 export type ExportFormat = SharedFile['format'];
 
-/** Describes the export. The diary is read as `chunks` is consumed, which throws if a read fails. */
+/** The diary is read while `chunks` is consumed. The iteration throws if a read fails. */
 export function createExportFile(
-  account: Account,
+  { repository, sync }: Account,
   clock: Clock,
   format: ExportFormat,
   controls: ExportControls = {},
 ): SharedFile {
-  const months = readExportMonths(account.repository, controls);
-  const suffix = isDiaryComplete(account.sync.store.getState()) ? '' : '-incomplete';
+  const now = clock.now();
+  const exportedAt = formatIsoLocalTime(now, clock.getOffsetMinutes(now));
+  const wasComplete = isDiaryComplete(sync.store.getState());
+  const source = {
+    months: readExportMonths(repository, controls),
+    isComplete: () => wasComplete && isDiaryComplete(sync.store.getState()),
+  };
+
   return {
-    fileName: `daytide-${getLocalDay(clock.now(), clock)}${suffix}.${format}`,
+    fileName: `daytide-${getLocalDay(now, clock)}${wasComplete ? '' : '-incomplete'}.${format}`,
     format,
-    chunks: format === 'csv' ? generateCsv(months) : generateJson(months, account, clock),
+    chunks:
+      format === 'csv'
+        ? generateCsv(source)
+        : generateJson(source, repository.store.getState(), exportedAt),
   };
 }

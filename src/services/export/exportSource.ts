@@ -8,6 +8,12 @@ export interface ExportMonth {
   events: DiaryEvents;
 }
 
+export interface ExportSource {
+  months: AsyncIterable<ExportMonth>;
+  /** Call after the last month: reading a month can reveal that it is damaged. */
+  isComplete: () => boolean;
+}
+
 export interface ExportControls {
   /** Receives the fraction of months exported so far, from 0 to 1. */
   onProgress?: (fraction: number) => void;
@@ -15,7 +21,7 @@ export interface ExportControls {
   signal?: AbortSignal;
 }
 
-/** Lets React render: a month that is already in memory is read without leaving the microtask queue. */
+/** Lets React render. Reading a month that is already in memory takes only microtasks. */
 function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }

@@ -5,7 +5,7 @@ import type { OffPeriod } from '../../domain/records/events';
 import { toDayKey, toMonthKey } from '../../domain/time/calendar';
 import { listTimelineEntries } from '../../domain/timeline';
 import { createDayTotalRow, createEntryRow, CSV_HEADINGS, type CsvRow } from './csvRows';
-import type { ExportMonth } from './exportSource';
+import type { ExportMonth, ExportSource } from './exportSource';
 
 /** Without it, Excel reads the file in the computer's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -13,6 +13,11 @@ const NEWLINE = '\r\n';
 
 /** Papa Parse's default pattern misses multi-line text, leading spaces and full-width signs. */
 const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]/;
+
+const INCOMPLETE_ROW = {
+  entry: 'Incomplete export',
+  note: 'The diary was still being restored to the phone, so some entries may be left out.',
+};
 
 function formatRows(rows: object[]): string {
   if (rows.length === 0) return '';
@@ -45,7 +50,7 @@ function formatMonth(current: ExportMonth, adjacentMonths: (ExportMonth | undefi
 }
 
 /** Yields the heading row, then one chunk per month. */
-export async function* generateCsv(months: AsyncIterable<ExportMonth>): AsyncGenerator<string> {
+export async function* generateCsv({ months, isComplete }: ExportSource): AsyncGenerator<string> {
   yield BYTE_ORDER_MARK + formatRows([CSV_HEADINGS]);
 
   let previous: ExportMonth | undefined;
@@ -56,4 +61,6 @@ export async function* generateCsv(months: AsyncIterable<ExportMonth>): AsyncGen
     current = next;
   }
   if (current) yield formatMonth(current, [previous]);
+
+  if (!isComplete()) yield formatRows([INCOMPLETE_ROW]);
 }

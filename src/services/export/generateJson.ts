@@ -1,7 +1,5 @@
-import { formatIsoLocalTime } from '../../domain/time/format';
-import type { Account } from '../../types/account';
-import type { Clock } from '../../types/clock';
-import { isDiaryComplete, type ExportMonth } from './exportSource';
+import type { DiaryState } from '../../types/diary';
+import type { ExportMonth, ExportSource } from './exportSource';
 
 const FORMAT_VERSION = 1;
 
@@ -12,18 +10,14 @@ function hasEvents({ events }: ExportMonth): boolean {
 
 /** Yields one JSON object in pieces, with one piece per element of its `months` array. */
 export async function* generateJson(
-  months: AsyncIterable<ExportMonth>,
-  { repository, sync }: Account,
-  clock: Clock,
+  { months, isComplete }: ExportSource,
+  { profile, emergencyCard, medications, contacts, doctorQuestions }: DiaryState,
+  exportedAt: string,
 ): AsyncGenerator<string> {
-  const now = clock.now();
-  const wasComplete = isDiaryComplete(sync.store.getState());
-  const { profile, emergencyCard, medications, contacts, doctorQuestions } =
-    repository.store.getState();
   const leadingFields = {
     format: 'daytide-export',
     formatVersion: FORMAT_VERSION,
-    exportedAt: formatIsoLocalTime(now, clock.getOffsetMinutes(now)),
+    exportedAt,
     profile,
     emergencyCard,
     medications,
@@ -43,8 +37,5 @@ export async function* generateJson(
     yield separator + JSON.stringify({ month: exportMonth.month, ...exportMonth.events });
     separator = ',\n';
   }
-
-  // Reading a month can reveal that it is damaged, so this field comes last.
-  const isComplete = wasComplete && isDiaryComplete(sync.store.getState());
-  yield `\n],\n"isComplete": ${isComplete}\n}\n`;
+  yield `\n],\n"isComplete": ${isComplete()}\n}\n`;
 }
