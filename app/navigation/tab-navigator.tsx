@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { SessionBanner } from '../../src/components/session/SessionBanner';
 import type { TabParams } from '../../src/types/navigation';
 import { ConsultationScreen } from '../tabs/consultation';
 import { ContactsScreen } from '../tabs/contacts';
@@ -14,7 +15,12 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function TabNavigator() {
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <SessionBanner />
+          <TabBar {...props} />
+        </>
+      )}
       screenOptions={{
         freezeOnBlur: true,
         header: ({ route, options }) => <TabHeader title={options.title ?? route.name} />,

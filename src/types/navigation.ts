@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import type { SymptomType } from '../domain/records/events';
 import type { DayKey, DayRange, MonthKey } from '../domain/time/calendar';
 
 export type TabParams = {
@@ -22,7 +23,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   OffPeriodForm: EventFormParams;
   DoseForm: EventFormParams;
-  SymptomForm: EventFormParams & { isOtherType?: boolean };
+  SymptomForm: EventFormParams & { type?: SymptomType };
   NoOffDay: EventFormParams;
   Medications: undefined;
   MedicationForm: { medicationId?: string };
@@ -30,7 +31,7 @@ export type StackParams = {
   DoctorView: { range: DayRange };
   DoctorQuestionForm: { questionId?: string };
   ContactDetail: { contactId: string };
-  ContactForm: { contactId?: string };
+  ContactForm: { contactId?: string; isEmergency?: boolean };
   ContactOrder: undefined;
   MessageForm: { contactId: string; messageId?: string };
   MessageOrder: { contactId: string };
@@ -45,7 +46,9 @@ export type StackParams = {
   PhoneRegion: undefined;
   About: undefined;
   Privacy: undefined;
+  TextSize: undefined;
   DeleteAccount: undefined;
+  AccountDeleted: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Field } from './Field';
 import { Tappable } from './Tappable';
 
-interface ChoiceGroupProps<Value> {
+export interface ChoiceGroupProps<Value> {
   label: string;
   /** Keeps the label for screen readers only. */
   isLabelHidden?: boolean;

@@ -11,7 +11,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
-const ENTRY_KINDS = {
+export const ENTRY_KINDS = {
   offPeriods: { icon: 'hourglass-outline', route: 'OffPeriodForm' },
   doseLogs: { icon: 'medical-outline', route: 'DoseForm' },
   symptoms: { icon: 'pulse-outline', route: 'SymptomForm' },

@@ -1,5 +1,4 @@
-import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { useContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,16 +31,11 @@ export interface PageProps {
   children: ReactNode;
 }
 
-function FocusedToastBar({ bottomInset }: { bottomInset: number }) {
-  return useIsFocused() ? <ToastBar bottomInset={bottomInset} /> : null;
-}
-
 /** The frame of every screen. It also works outside a navigator. */
 export function Page({ header, hasOwnScroll, footer, children }: PageProps) {
   const { palette } = useTheme();
   const insets = useSafeAreaInsets();
   const slideTolerance = useSlideTolerance();
-  const Toast = useContext(NavigationContext) ? FocusedToastBar : ToastBar;
   return (
     <View style={[styles.fill, { backgroundColor: palette.page }]}>
       {header && <ScreenHeader {...header} />}
@@ -59,7 +53,7 @@ export function Page({ header, hasOwnScroll, footer, children }: PageProps) {
             {children}
           </ScrollView>
         )}
-        <Toast bottomInset={header && !footer ? insets.bottom : 0} />
+        <ToastBar bottomInset={header && !footer ? insets.bottom : 0} />
       </View>
       {footer && (
         <View

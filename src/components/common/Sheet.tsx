@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { PrivacyCover } from './PrivacyCover';
@@ -25,6 +26,9 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const { palette } = useTheme();
   const insets = useSafeAreaInsets();
   const slideTolerance = useSlideTolerance();
+  const isFocused = useIsScreenFocused();
+  // A modal would cover a screen opened over this one, such as the emergency card.
+  if (!isFocused) return null;
   return (
     <Modal
       transparent

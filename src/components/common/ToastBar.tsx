@@ -5,6 +5,7 @@ import { RADIUS, SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useToaster } from '../../contexts/ToastContext';
 import { ActionButton } from './ActionButton';
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -13,7 +14,8 @@ export function ToastBar({ bottomInset }: { bottomInset: number }) {
   const { palette, isCompact } = useTheme();
   const toaster = useToaster();
   const message = useStore(toaster.store, (state) => state.message);
-  if (!message) return null;
+  const isFocused = useIsScreenFocused();
+  if (!message || !isFocused) return null;
   const { text, action } = message;
 
   function runAction() {

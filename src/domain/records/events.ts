@@ -4,6 +4,7 @@ import { DAY_MS } from '../time/calendar';
 import {
   amountField,
   clockTimeField,
+  dayField,
   idField,
   instantField,
   monthField,
@@ -56,6 +57,8 @@ export const doseLogSchema = z.object({
   takenAt: instantField,
   /** The scheduled time that the user chose. Adherence is derived from `takenAt` instead. */
   scheduledTime: clockTimeField.nullable(),
+  /** The day of `scheduledTime`. */
+  scheduledDay: dayField.nullable(),
   note: noteField,
 });
 

@@ -39,6 +39,8 @@ const scheduleRevisionSchema = z.object({
   kind: z.enum(['entered', 'changed', 'stopped', 'resumed']),
   effectiveAt: instantField,
   offsetMinutes: offsetField,
+  startDate: dayField,
+  endDate: dayField.nullable(),
 });
 
 export const medicationSchema = z

@@ -3,7 +3,9 @@ import { createSuccess } from '../../domain/refusal';
 import type { TimelineEntry } from '../../domain/timeline';
 import { defineCommand } from './command';
 
-export const deleteEvent = defineCommand(async ({ repository }, entry: TimelineEntry) => {
-  await repository.save([createTombstone(entry)]);
-  return createSuccess(undefined);
-});
+export const deleteEvents = defineCommand(
+  async ({ repository }, entries: readonly TimelineEntry[]) => {
+    await repository.save(entries.map(createTombstone));
+    return createSuccess(undefined);
+  },
+);

@@ -1,0 +1,5 @@
+import { HealthMenu } from '../../src/components/health/HealthMenu';
+
+export function HealthScreen() {
+  return <HealthMenu />;
+}

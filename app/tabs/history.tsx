@@ -1,0 +1,5 @@
+import { HistoryBrowser } from '../../src/components/history/HistoryBrowser';
+
+export function HistoryScreen() {
+  return <HistoryBrowser />;
+}
