@@ -35,7 +35,7 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
 const areaZones = readdirSync(new URL('src/components', import.meta.url)).map((area) => ({
   target: `src/components/${area}`,
   from: 'src/components',
-  except: area === 'common' ? [area] : [area, ...SHARED_AREAS],
+  except: area === 'common' ? [area] : [...new Set([area, ...SHARED_AREAS])],
   message: 'Areas do not import each other. Compose them in app/.',
 }));
 const zones = [

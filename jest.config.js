@@ -25,6 +25,7 @@ function createNativeProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+    transform: { '\\.mjs$': 'babel-jest' },
     setupFilesAfterEnv: ['<rootDir>/test/support/nativeSetup.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${ESM_PACKAGES.join('|')})`,

@@ -9,6 +9,7 @@ import {
 import {
   getEpochDay,
   resolveLocalTime,
+  toDayKey,
   toMinuteOfDay,
   toZonedInstant,
   type Instant,
@@ -78,6 +79,7 @@ export function generateDiary(
         getTime(day, toMinuteOfDay(scheduledTime) + delayMinutes),
         {
           scheduledTime,
+          scheduledDay: toDayKey(day),
           amount: regimen?.scheduledAmounts[index] ?? 1,
           status: getRandom() < 0.01 ? 'skipped' : 'taken',
         },

@@ -47,14 +47,13 @@ export function createRecordFactory(
     const { instant, offsetMinutes } = parseTime(enteredAt);
     const { strength = null, doseAmount = 1, scheduledTimes = [] } = fields;
     const scheduledAmounts = fields.scheduledAmounts ?? scheduledTimes.map(() => doseAmount);
-    const regimen = { strength, doseAmount, scheduledTimes, scheduledAmounts };
+    const { startDate = getDayKey(instant, offsetMinutes), endDate = null } = fields;
+    const regimen = { strength, doseAmount, scheduledTimes, scheduledAmounts, startDate, endDate };
     const record: Medication = {
       ...buildFields(instant),
       ...regimen,
       name: 'Levodopa',
       form: 'tablet',
-      startDate: getDayKey(instant, offsetMinutes),
-      endDate: null,
       scheduleHistory: [{ ...regimen, kind: 'entered', effectiveAt: instant, offsetMinutes }],
       ...fields,
     };
@@ -77,6 +76,7 @@ export function createRecordFactory(
       status: 'taken',
       takenAt: taken.instant,
       scheduledTime: null,
+      scheduledDay: null,
       note: null,
       ...fields,
     };

@@ -20,6 +20,8 @@ export function buildSampleMedications(
   });
   const regimen = {
     strength: levodopa.record.strength,
+    startDate: levodopa.record.startDate,
+    endDate: null,
     doseAmount: 1,
     scheduledTimes: ['06:00', '09:00', '12:00', '15:00', '18:00', '21:00'],
     scheduledAmounts: [1.5, 1, 1, 1, 1, 0.5],

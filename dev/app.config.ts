@@ -1,0 +1,14 @@
+import type { ExpoConfig } from 'expo/config';
+import { require as requireTypeScript } from 'tsx/cjs/api';
+
+const rootModule: { default: ExpoConfig } = requireTypeScript('../app.config.ts', __filename);
+
+const config: ExpoConfig = {
+  ...rootModule.default,
+  platforms: ['web'],
+  icon: '../assets/icon.png',
+  web: { favicon: '../assets/icon.png' },
+  plugins: [],
+};
+
+export default config;
