@@ -14,6 +14,7 @@ export interface ChoiceGroupProps<Value> {
   value: Value | null;
   /** Options per row at normal text size. By default each option is as wide as its label. */
   columnCount?: number;
+  hint?: string;
   error?: string;
   onChange: (value: Value) => unknown;
 }
@@ -25,6 +26,7 @@ export function ChoiceGroup<Value extends string | number>({
   options,
   value,
   columnCount,
+  hint,
   error,
   onChange,
 }: ChoiceGroupProps<Value>) {
@@ -33,7 +35,7 @@ export function ChoiceGroup<Value extends string | number>({
   const flexBasis =
     columnCount && !isCompact ? (`${100 / (columnCount + 1) + 1}%` as const) : 'auto';
   return (
-    <Field label={isLabelHidden ? undefined : label} error={error}>
+    <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
       <View role="radiogroup" aria-label={label} style={styles.group}>
         {options.map((option) => {
           const isSelected = option.value === value;

@@ -13,7 +13,7 @@ import { Tappable } from './Tappable';
 
 export const ENTRY_KINDS = {
   offPeriods: { icon: 'hourglass-outline', route: 'OffPeriodForm' },
-  doseLogs: { icon: 'medical-outline', route: 'DoseForm' },
+  doseLogs: { icon: 'pill', route: 'DoseForm' },
   symptoms: { icon: 'pulse-outline', route: 'SymptomForm' },
   noOffDays: { icon: 'sunny-outline', route: 'NoOffDay' },
 } as const;

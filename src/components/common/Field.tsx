@@ -1,15 +1,32 @@
-import type { ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/layout';
 import { AppText } from './AppText';
 import { Notice } from './Notice';
+import { ErrorViewsContext } from './useErrorScroll';
 
 interface FieldProps {
   label?: string;
   hint?: string;
   error?: string;
   children: ReactNode;
+}
+
+function FieldError({ text }: { text: string }) {
+  const errorViews = useContext(ErrorViewsContext);
+  const viewRef = useRef<View>(null);
+  useEffect(() => {
+    const view = viewRef.current;
+    if (!view) return;
+    errorViews?.add(view);
+    return () => void errorViews?.delete(view);
+  }, [errorViews]);
+  return (
+    <View ref={viewRef}>
+      <Notice kind="error" text={text} />
+    </View>
+  );
 }
 
 /** Places a label and hint above a control, and its error below. */
@@ -27,7 +44,7 @@ export function Field({ label, hint, error, children }: FieldProps) {
         </View>
       )}
       {children}
-      {error !== undefined && <Notice kind="error" text={error} />}
+      {error !== undefined && <FieldError text={error} />}
     </View>
   );
 }

@@ -105,7 +105,7 @@ export function FormPage<Values extends FieldValues, Saved>({
   );
 
   return (
-    <KeyboardPage title={title} footer={footer}>
+    <KeyboardPage title={title} footer={footer} fieldErrors={refusal?.fieldErrors}>
       {children}
       {closingActions.map(({ run, successMessage, ...buttonProps }) => (
         <ConfirmedButton

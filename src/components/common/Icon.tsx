@@ -1,9 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps } from 'react';
 
+import { PillIcon } from './PillIcon';
 import { useTheme } from '../../contexts/ThemeContext';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type IconName = ComponentProps<typeof Ionicons>['name'] | 'pill';
 
 interface IconProps {
   name: IconName;
@@ -14,5 +15,6 @@ interface IconProps {
 /** Decorative: the text or label beside an icon carries its meaning. */
 export function Icon({ name, size = 26, color }: IconProps) {
   const { palette } = useTheme();
+  if (name === 'pill') return <PillIcon size={size} color={color ?? palette.text} />;
   return <Ionicons aria-hidden name={name} size={size} color={color ?? palette.text} />;
 }

@@ -7,19 +7,23 @@ import { SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { PAGE_CONTENT_STYLE } from './Page';
 import { StackPage } from './StackPage';
+import { ErrorViewsContext, useErrorScroll } from './useErrorScroll';
 import { useSlideTolerance } from './useSlideTolerance';
 
 interface KeyboardPageProps {
   title: string;
   footer: ReactNode;
+  /** Each new value scrolls the first error message into view. */
+  fieldErrors?: object;
   children: ReactNode;
 }
 
 /** A page whose footer and focused field both stay above the keyboard. */
-export function KeyboardPage({ title, footer, children }: KeyboardPageProps) {
+export function KeyboardPage({ title, footer, fieldErrors, children }: KeyboardPageProps) {
   const { palette } = useTheme();
   const insets = useSafeAreaInsets();
   const slideTolerance = useSlideTolerance();
+  const { errorViews, scrollRef, contentRef } = useErrorScroll(fieldErrors);
   const [footerHeight, setFooterHeight] = useState(0);
 
   const stickyFooter = (
@@ -35,10 +39,13 @@ export function KeyboardPage({ title, footer, children }: KeyboardPageProps) {
     <StackPage title={title} footer={stickyFooter} hasOwnScroll>
       <KeyboardAwareScrollView
         {...slideTolerance}
+        ref={scrollRef}
         bottomOffset={footerHeight + SPACE.xxl}
         keyboardShouldPersistTaps="handled"
       >
-        <View style={styles.content}>{children}</View>
+        <View ref={contentRef} style={styles.content}>
+          <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
+        </View>
       </KeyboardAwareScrollView>
     </StackPage>
   );

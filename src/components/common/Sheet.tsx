@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../constants/layout';
@@ -27,6 +27,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const slideTolerance = useSlideTolerance();
   const isFocused = useIsScreenFocused();
+  useEffect(() => Keyboard.dismiss(), []);
   // A modal would cover a screen opened over this one, such as the emergency card.
   if (!isFocused) return null;
   return (

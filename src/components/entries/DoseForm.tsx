@@ -77,7 +77,7 @@ export function DoseForm({ existing, day }: DoseFormProps) {
     return (
       <StackPage title="Add dose">
         <EmptyState
-          icon="medical-outline"
+          icon="pill"
           title="Add your medications first"
           hint="A dose belongs to one of your medications."
           action={{ label: 'Go to Medications', onPress: openMedications }}

@@ -63,7 +63,8 @@ export function SymptomForm({ existing, day, initialType }: SymptomFormProps) {
         />
       )}
       <ChoiceGroup
-        label="Severity, from 1 (slight) to 5 (very severe)"
+        label="Severity"
+        hint="From 1 (slight) to 5 (very severe)"
         options={SEVERITY_OPTIONS}
         value={severity.field.value}
         error={severity.fieldState.error?.message}

@@ -29,7 +29,7 @@ export function HealthMenu() {
   return (
     <Page>
       <ListRow
-        icon="medical-outline"
+        icon="pill"
         title="Medications"
         detail={medicationNames.join(', ') || 'What you take, and at what times'}
         onPress={() => navigation.navigate('Medications')}

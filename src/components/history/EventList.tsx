@@ -76,6 +76,7 @@ export function EventList({ lastDay, filter, renderHeader, emptyState }: EventLi
   return (
     <FlatList
       {...slideTolerance}
+      testID={`history-${filter}`}
       data={rows}
       renderItem={renderRow}
       initialNumToRender={BATCH_ROW_COUNT}

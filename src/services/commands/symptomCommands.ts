@@ -32,6 +32,7 @@ const symptomDraftSchema = z
   .refine(({ type, otherText }) => type !== 'other' || otherText !== null, {
     path: ['otherText'],
     error: 'Type a name for this symptom.',
+    when: () => true,
   });
 
 function parseSymptomDraft(draft: SymptomDraft, now: Instant): Result<SymptomFields> {
