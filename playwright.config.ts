@@ -1,10 +1,11 @@
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumOptions } from './dev/chromium';
+import { PREVIEW_SERVER_ARGUMENTS, PREVIEW_URL } from './dev/previewServer';
 
 /** Set to test against a running `npm run dev` instead of a fresh optimised build. */
 const runningAppUrl = process.env.DAYTIDE_APP_URL;
-const baseURL = runningAppUrl ?? 'http://localhost:8082';
+const baseURL = runningAppUrl ?? PREVIEW_URL;
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -29,5 +30,9 @@ export default defineConfig({
   ],
   webServer: runningAppUrl
     ? undefined
-    : { command: 'npm run -s preview', url: baseURL, timeout: 900_000 },
+    : {
+        command: `npm run -s build:preview && sirv ${PREVIEW_SERVER_ARGUMENTS.join(' ')}`,
+        url: baseURL,
+        timeout: 900_000,
+      },
 });

@@ -5,7 +5,7 @@ const rootModule: { default: ExpoConfig } = requireTypeScript('../app.config.ts'
 
 const config: ExpoConfig = {
   ...rootModule.default,
-  platforms: ['web'],
+  platforms: ['ios', 'android', 'web'],
   icon: '../assets/icon.png',
   web: { favicon: '../assets/icon.png' },
   plugins: [],

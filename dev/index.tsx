@@ -1,15 +1,5 @@
-import { registerRootComponent } from 'expo';
-import { maybeCompleteAuthSession } from 'expo-web-browser';
+/* eslint-disable @typescript-eslint/no-require-imports -- Neither module can load on the other's platform. */
 
-import { Root } from '../app/root';
-import { phoneControls } from './browser/controls';
-import { createBrowserPlatform, REDIRECT_PATH } from './browser/platform';
-
-if (location.pathname === REDIRECT_PATH) {
-  // This is the sign-in pop-up: it passes its address to the app's window, which closes it.
-  maybeCompleteAuthSession();
-} else {
-  const platform = createBrowserPlatform();
-  window.phone = phoneControls;
-  registerRootComponent(() => <Root platform={platform} />);
-}
+// Both use the local emulators. A browser gets stand-ins, and a phone its real adapters.
+if (process.env.EXPO_OS === 'web') require('./browser/start');
+else require('./phone/start');

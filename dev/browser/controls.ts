@@ -2,7 +2,7 @@ import { getDeviceState, updateDeviceState } from './deviceState';
 import { visibilityStore } from './lifecycle';
 import { reminderResponses } from './notifications';
 import { deviceOutput } from './output';
-import { storageUsage } from './storage';
+import { browserStorage, storageUsage } from './storage';
 
 /** Drives the simulated phone from a test or the browser console, as `window.phone`. */
 export const phoneControls = {
@@ -11,6 +11,7 @@ export const phoneControls = {
   setVisibility: visibilityStore.setState,
   respondToReminder: reminderResponses.emit,
   output: deviceOutput,
+  storage: browserStorage,
   storageUsage,
 };
 

@@ -9,7 +9,7 @@ import { browserEmergencyShortcut, browserLifecycle } from './lifecycle';
 import { createBrowserNotifications } from './notifications';
 import { browserFeedback, browserSpeech, browserSystem } from './output';
 import { browserPicker } from './picker';
-import { createBrowserStorage } from './storage';
+import { browserStorage } from './storage';
 import { browserAddressBook, browserDeviceLock, browserTelephony } from './systemScreens';
 
 export const REDIRECT_PATH = '/sign-in';
@@ -28,7 +28,7 @@ export function createBrowserPlatform(): Platform {
   return {
     clock: browserClock,
     createId: () => crypto.randomUUID(),
-    storage: createBrowserStorage(),
+    storage: browserStorage,
     auth: createAuthGateway(connection, location.origin + REDIRECT_PATH),
     remote: createRemoteStore(connection),
     network: browserNetwork,

@@ -20,7 +20,7 @@ function recordCall(values: readonly (string | null)[]) {
   for (const value of values) storageUsage.characterCount += value?.length ?? 0;
 }
 
-export function createBrowserStorage(): KeyValueStore {
+function createBrowserStorage(): KeyValueStore {
   const storage = getDeviceState().usesIndexedDb ? indexedDbStorage : deviceStorage;
   return {
     async getMany(keys) {
@@ -44,3 +44,5 @@ export function createBrowserStorage(): KeyValueStore {
     },
   };
 }
+
+export const browserStorage = createBrowserStorage();

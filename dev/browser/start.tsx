@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+
+import { phoneControls } from './controls';
+import { createBrowserPlatform, REDIRECT_PATH } from './platform';
+import { Root } from '../../app/root';
+
+if (location.pathname === REDIRECT_PATH) {
+  // This is the sign-in pop-up: it passes its address to the app's window, which closes it.
+  maybeCompleteAuthSession();
+} else {
+  const platform = createBrowserPlatform();
+  window.phone = phoneControls;
+  registerRootComponent(() => <Root platform={platform} />);
+}
