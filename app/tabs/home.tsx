@@ -1,23 +1,19 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
-import { ActionButton } from '../../src/components/common/ActionButton';
+import { RestoreNotice } from '../../src/components/backup/RestoreNotice';
 import { HomeView } from '../../src/components/home/HomeView';
 import { SymptomSheet } from '../../src/components/symptoms/SymptomSheet';
 
-function SymptomButton() {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  return (
-    <>
-      <ActionButton icon="pulse-outline" label="Symptom" onPress={() => setIsSheetOpen(true)} />
-      {isSheetOpen && <SymptomSheet onClose={() => setIsSheetOpen(false)} />}
-    </>
-  );
-}
+// A constant element keeps the memoized `HomeView` from re-rendering when the sheet opens.
+const RESTORE_NOTICE = <RestoreNotice />;
 
 export function HomeScreen() {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = useCallback(() => setIsSheetOpen(true), []);
   return (
-    <HomeView>
-      <SymptomButton />
-    </HomeView>
+    <>
+      <HomeView notice={RESTORE_NOTICE} onLogSymptom={openSheet} />
+      {isSheetOpen && <SymptomSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
   );
 }

@@ -24,7 +24,7 @@ export function DoseButton() {
     <>
       <MainButton
         variant="dose"
-        icon="medical-outline"
+        icon="pill"
         label="Took dose"
         onPress={() => setIsSheetOpen(true)}
       />

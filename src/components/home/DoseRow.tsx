@@ -3,9 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { ScheduledDose } from '../../domain/adherence/scheduledDoses';
-import { findLastTakenDose, formatLastLogged } from '../../domain/doses/lastLogged';
+import {
+  findLastTakenDose,
+  formatLastLogged,
+  formatNoRecentLog,
+  listRecentMonths,
+} from '../../domain/doses/lastLogged';
 import { listDayDoses, type PlannedDose } from '../../domain/doses/planDose';
 import { formatDoseAmount, formatMedicationName } from '../../domain/labels';
+import type { Medication } from '../../domain/records/medication';
+import { useSyncState } from '../../hooks/useSyncState';
+import { hasIncompleteMonth } from '../../services/report/completeness';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -25,6 +33,15 @@ function findStatus(dayDoses: readonly ScheduledDose[], time: string) {
   return dayDoses.find((dose) => dose.time === time)?.settlingLog?.status;
 }
 
+function useLastLoggedText(medication: Medication, { doseLogs, today }: DoseSchedule): string {
+  const isRestoring = useSyncState((state) => hasIncompleteMonth(state, listRecentMonths(today)));
+  const log = findLastTakenDose(doseLogs, medication.id);
+  if (log) return formatLastLogged(log, today);
+  return isRestoring
+    ? 'Earlier doses are still being restored'
+    : formatNoRecentLog(medication, today);
+}
+
 /** One medication in the dose sheet, with today's scheduled times. Tapping it logs a dose. */
 export function DoseRow({
   dose: { medication, amount },
@@ -35,10 +52,7 @@ export function DoseRow({
   const { palette, isCompact } = useTheme();
   const name = formatMedicationName(medication.name, medication.strength);
   const amountText = formatDoseAmount(amount, medication.form);
-  const lastLogged = formatLastLogged(
-    findLastTakenDose(schedule.doseLogs, medication.id),
-    schedule.today,
-  );
+  const lastLogged = useLastLoggedText(medication, schedule);
   const dayDoses = listDayDoses(schedule.rounds, medication.id, schedule.today);
   const times = medication.scheduledTimes.map((time) => ({
     time,

@@ -80,7 +80,7 @@ export function DoseSheet({ events, onClose }: DoseSheetProps) {
             getInstant: () => clock.now() - minutes * MINUTE_MS,
           }))}
           initialValue={takenAt ?? schedule.now}
-          confirmPrefix="Use"
+          confirmPrefix="Continue with"
           onChoose={chooseTime}
         />
       </Sheet>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/layout';
@@ -8,17 +8,19 @@ import { Page } from '../common/Page';
 import { DoseButton } from './DoseButton';
 import { ForgottenOffCard } from './ForgottenOffCard';
 import { NextDoseCard } from './NextDoseCard';
+import { NoOffDayButton } from './NoOffDayButton';
 import { OffButton } from './OffButton';
 import { OffStatusRow } from './OffStatusRow';
 import { TodaySection } from './TodaySection';
 
 interface HomeViewProps {
-  /** Parts from other areas, shown between the next dose and today's timeline. */
-  children: ReactNode;
+  /** Shown above today's timeline, where it cannot move a logging button. */
+  notice: ReactNode;
+  onLogSymptom: () => void;
 }
 
 /** Holds no state: each part subscribes to what it shows, so a log re-renders only that part. */
-export function HomeView({ children }: HomeViewProps) {
+export const HomeView = memo(function HomeView({ notice, onLogSymptom }: HomeViewProps) {
   const navigation = useNavigation();
   return (
     <Page>
@@ -39,13 +41,24 @@ export function HomeView({ children }: HomeViewProps) {
       />
       <ForgottenOffCard />
       <NextDoseCard />
-      {children}
+      <View style={styles.secondaryButtons}>
+        <ActionButton
+          icon="pulse-outline"
+          label="Symptom"
+          onPress={onLogSymptom}
+          style={styles.secondaryButton}
+        />
+        <NoOffDayButton style={styles.secondaryButton} />
+      </View>
+      {notice}
       <TodaySection />
     </Page>
   );
-}
+});
 
 const styles = StyleSheet.create({
   mainButtons: { flexDirection: 'row', gap: SPACE.md },
   column: { flex: 1 },
+  secondaryButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  secondaryButton: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -9,16 +9,16 @@ import { GoldFill } from '../common/GoldFill';
 import { Icon, type IconName } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 
-/** Fits a two-line label and the timer at the largest text size, so the height never changes. */
-const BUTTON_HEIGHT = 140;
+/** Heights are fixed, so that the timer replacing the icon moves nothing. */
+const BUTTON_HEIGHTS = { regular: 140, compact: 156 };
 
 type MainButtonVariant = 'off-idle' | 'off-running' | 'dose';
 
 interface MainButtonProps {
   variant: MainButtonVariant;
   label: string;
-  /** Replaces the visible text for screen readers. It must contain `label`. */
-  accessibleLabel?: string;
+  /** Read by screen readers in place of `children`. */
+  hint?: string;
   icon?: IconName;
   /** Shown below the label. */
   children?: ReactNode;
@@ -41,17 +41,17 @@ function getVariantColors(variant: MainButtonVariant, palette: Palette) {
   }
 }
 
-export function MainButton({
-  variant,
-  label,
-  accessibleLabel,
-  icon,
-  children,
-  onPress,
-}: MainButtonProps) {
-  const { color, ...surface } = getVariantColors(variant, useTheme().palette);
+export function MainButton({ variant, label, hint, icon, children, onPress }: MainButtonProps) {
+  const { palette, isCompact } = useTheme();
+  const { color, ...surface } = getVariantColors(variant, palette);
+  const height = isCompact ? BUTTON_HEIGHTS.compact : BUTTON_HEIGHTS.regular;
   return (
-    <Tappable aria-label={accessibleLabel} onPress={onPress} style={[styles.button, surface]}>
+    <Tappable
+      aria-label={label}
+      accessibilityHint={hint}
+      onPress={onPress}
+      style={[styles.button, surface, { height }]}
+    >
       {variant === 'dose' && <GoldFill borderRadius={RADIUS.card} />}
       {icon && <Icon name={icon} size={36} color={color} />}
       <AppText variant="title" color={color} maxScale={1.5} centered>
@@ -64,7 +64,6 @@ export function MainButton({
 
 const styles = StyleSheet.create({
   button: {
-    height: BUTTON_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useCommandContext } from '../../contexts/AccountContext';
 import { getOpenPeriodStage } from '../../domain/off/openPeriod';
+import { getClockTime } from '../../domain/time/calendar';
 import { useDiary } from '../../hooks/useDiary';
 import { useLogFeedback } from '../../hooks/useLogFeedback';
 import { endOffPeriod, startOffPeriod } from '../../services/commands/offCommands';
@@ -32,7 +33,7 @@ export function OffButton() {
       <MainButton
         variant={period ? 'off-running' : 'off-idle'}
         label={period ? 'Off ended' : 'Off started'}
-        accessibleLabel={period && 'Off ended'}
+        hint={period && `Off since ${getClockTime(period.startAt, period.offsetMinutes)}`}
         icon={period ? undefined : 'hourglass-outline'}
         onPress={toggleOffPeriod}
       >

@@ -28,8 +28,6 @@ const TodayDiary = memo(function TodayDiary({ recentEvents, today }: TodayDiaryP
   const { events, offSegments, offMinutes } = selectDayDiary(recentEvents, today);
   const entries = listTimelineEntries(events);
   const overlappingIds = collectOverlappingIds(events.offPeriods);
-  const hasOpenPeriod = events.offPeriods.some((period) => period.endAt === null);
-  const caption = hasOpenPeriod ? 'Self-recorded, without the ongoing period' : 'Self-recorded';
 
   return (
     <View testID="today" style={styles.section}>
@@ -41,13 +39,13 @@ const TodayDiary = memo(function TodayDiary({ recentEvents, today }: TodayDiaryP
         <View
           accessible
           role="group"
-          aria-label={`Off time today: ${formatDuration(offMinutes)}. ${caption}`}
+          aria-label={`Off time today: ${formatDuration(offMinutes)}. Self-recorded`}
           style={!isCompact && styles.row}
         >
           <View style={styles.totalLabel}>
             <AppText variant="label">Off time</AppText>
             <AppText variant="caption" tone="muted">
-              {caption}
+              Self-recorded
             </AppText>
           </View>
           <AppText testID="today-off-total" variant="display" tone="off" style={styles.total}>

@@ -12,6 +12,7 @@ import { useNow } from '../../hooks/useNow';
 export interface DoseSchedule {
   now: Instant;
   today: DayKey;
+  /** Most frequently scheduled first, so the usual choice needs no scrolling. */
   activeMedications: Medication[];
   /** The rounds of yesterday, today and tomorrow. */
   rounds: Round[];
@@ -27,7 +28,9 @@ export function useDoseSchedule(events: DiaryEvents): DoseSchedule {
     return {
       now,
       today,
-      activeMedications: listActiveMedications(medications, now, clock),
+      activeMedications: listActiveMedications(medications, now, clock).sort(
+        (first, second) => second.scheduledTimes.length - first.scheduledTimes.length,
+      ),
       rounds: listRounds({ medications, events, range: getRoundsRange(today), now, zone: clock }),
       doseLogs: events.doseLogs,
     };

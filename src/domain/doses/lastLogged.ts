@@ -1,4 +1,5 @@
 import type { DoseLog } from '../records/events';
+import type { Medication } from '../records/medication';
 import { addMonths, toEpochMinute, toMonthKey, type DayKey, type MonthKey } from '../time/calendar';
 import { formatEventTime } from '../time/eventTime';
 import { formatDay } from '../time/format';
@@ -31,9 +32,15 @@ export function listLastTakenDoses(doseLogs: readonly DoseLog[]): DoseLog[] {
   return doseLogs.filter((log) => log.status === 'taken' && toEpochMinute(log.takenAt) === minute);
 }
 
-/** `log` comes from the recent months, so its absence says nothing about earlier ones. */
-export function formatLastLogged(log: DoseLog | undefined, today: DayKey): string {
-  if (log) return `Last logged ${formatEventTime(log.takenAt, log.offsetMinutes, today)}`;
+export function formatLastLogged(log: DoseLog, today: DayKey): string {
+  return `Last logged ${formatEventTime(log.takenAt, log.offsetMinutes, today)}`;
+}
+
+/** Only the recent months are searched, so a medication that started earlier may have older logs. */
+export function formatNoRecentLog({ startDate }: Medication, today: DayKey): string {
   const [previousMonth] = listRecentMonths(today);
-  return `None logged since ${formatDay(`${previousMonth}-01`, 'short')}`;
+  const firstDay = `${previousMonth}-01`;
+  return startDate < firstDay
+    ? `None logged since ${formatDay(firstDay, 'short')}`
+    : 'None logged yet';
 }

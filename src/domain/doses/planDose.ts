@@ -28,8 +28,9 @@ export function hasMatchWindowOpened(scheduledAt: Instant, now: Instant): boolea
 
 /** Returns the round that doses taken at `takenAt` belong to, or `null` between rounds. */
 export function findCurrentRound(rounds: readonly Round[], takenAt: Instant): Round | null {
-  const round = findNextRound(rounds, takenAt);
-  return round && hasMatchWindowOpened(round.at, takenAt) ? round : null;
+  // Later rounds are excluded, or their logs would supersede the doses of a back-dated round.
+  const openedRounds = rounds.filter((round) => hasMatchWindowOpened(round.at, takenAt));
+  return findNextRound(openedRounds, takenAt);
 }
 
 function getClockDistance(first: ClockTime, second: ClockTime): number {

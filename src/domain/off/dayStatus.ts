@@ -1,5 +1,5 @@
 import type { DiaryEvents, OffPeriod } from '../records/events';
-import { getEpochDay, type DayKey } from '../time/calendar';
+import { getEpochDay, toEpochDay, type DayKey } from '../time/calendar';
 import { formatEventTime } from '../time/eventTime';
 import { collectOffDays } from './offTime';
 
@@ -21,10 +21,14 @@ export function getTodayOffStatus(
   return isStated ? 'no-off-time' : 'not-stated';
 }
 
-export function formatLastOffEnd(periods: readonly OffPeriod[], today: DayKey): string {
-  const lastEndAt = Math.max(...periods.map(({ endAt }) => endAt ?? -Infinity));
-  const period = periods.find(({ endAt }) => endAt === lastEndAt);
-  if (!period) return 'No off period has ended yet';
+/** Describes today's off time while no period is open. */
+export function describeIdleOffStatus(events: DiaryEvents, today: DayKey): string {
+  const status = getTodayOffStatus(events, [], toEpochDay(today));
+  if (status === 'no-off-time') return 'You logged no off time today';
+
+  const lastEndAt = Math.max(...events.offPeriods.map(({ endAt }) => endAt ?? -Infinity));
+  const period = events.offPeriods.find(({ endAt }) => endAt === lastEndAt);
+  if (status === 'not-stated' || !period) return 'No off period logged today';
   const offsetMinutes = period.endOffsetMinutes ?? period.offsetMinutes;
   return `Last off period ended at ${formatEventTime(lastEndAt, offsetMinutes, today)}`;
 }
