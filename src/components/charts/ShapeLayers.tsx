@@ -10,5 +10,5 @@ interface ShapeLayersProps {
 /** Renders any number of shapes as one path per layer, inside an SVG. */
 export function ShapeLayers({ shapes }: ShapeLayersProps) {
   const { palette } = useTheme();
-  return mergeLayers(shapes, palette).map(({ name, ...path }) => <Path key={name} {...path} />);
+  return mergeLayers(shapes, palette).map((path, index) => <Path key={index} {...path} />);
 }

@@ -25,7 +25,7 @@ export function TypicalDayChart({ summary }: TypicalDayChartProps) {
   return (
     <>
       <DrawingView drawing={drawing} description={describeTypicalDay(summary)} />
-      <Legend entries={buildTypicalDayLegend()} />
+      <Legend entries={buildTypicalDayLegend(summary.typicalDay)} />
     </>
   );
 }

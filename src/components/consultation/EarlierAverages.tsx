@@ -19,7 +19,8 @@ export function EarlierAverages({ averages }: EarlierAveragesProps) {
   function renderAverage(average: Figure) {
     return (
       <View
-        key={average.scope}
+        key={average.id}
+        testID={average.id}
         accessible
         role="group"
         aria-label={describeFigure(average)}

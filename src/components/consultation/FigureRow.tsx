@@ -15,7 +15,13 @@ export function FigureRow({ figures, tone }: FigureRowProps) {
   return (
     <Columns>
       {figures.map((figure) => (
-        <View key={figure.label} accessible role="group" aria-label={describeFigure(figure)}>
+        <View
+          key={figure.id}
+          testID={figure.id}
+          accessible
+          role="group"
+          aria-label={describeFigure(figure)}
+        >
           <AppText variant="label">{figure.label}</AppText>
           <Caption text={figure.scope} />
           <View style={styles.value}>

@@ -10,7 +10,12 @@ import { SECTION_TITLES } from './wording';
 
 const MAX_LISTED_OTHER_TEXTS = 5;
 
-const STATUS_CHANGE_LABELS = { started: 'Started', stopped: 'Stopped', restarted: 'Restarted' };
+const STATUS_CHANGE_LABELS = {
+  added: 'Entered in the diary:',
+  started: 'Started',
+  stopped: 'Stopped',
+  restarted: 'Restarted',
+};
 
 export function describeUnstatedDays({ days }: Summary): string {
   const dayCount = days.filter(({ status }) => status === 'not-stated').length;

@@ -9,6 +9,7 @@ import type { Summary } from './summary';
 import { formatAverage, formatDenominator, formatPercentage, NO_VALUE } from './wording';
 
 export interface Figure {
+  id: string;
   label: string;
   /** What the figure covers, such as its month. */
   scope: string;
@@ -20,7 +21,14 @@ export interface Figure {
 
 function createAverageFigure(label: string, scope: string, average: CalendarAverage): Figure {
   const unit = average.minutesPerDay === null ? '' : 'per day';
-  return { label, scope, value: formatAverage(average), unit, basis: formatDenominator(average) };
+  return {
+    id: `average-${average.key}`,
+    label,
+    scope,
+    value: formatAverage(average),
+    unit,
+    basis: formatDenominator(average),
+  };
 }
 
 function listAverageFigures({ monthlyAverages, yearlyAverages }: Summary) {
@@ -50,6 +58,7 @@ export function listLoggingFigures({ adherence, offAverage, days }: Summary): Fi
   const { matchedCount, scheduledCount } = adherence.total;
   return [
     {
+      id: 'adherence',
       label: 'Dose adherence',
       scope: `Within ${MATCH_WINDOW_MINUTES} min`,
       value: formatPercentage(matchedCount, scheduledCount),
@@ -60,6 +69,7 @@ export function listLoggingFigures({ adherence, offAverage, days }: Summary): Fi
           : `${matchedCount} of ${scheduledCount} scheduled`,
     },
     {
+      id: 'days-logged',
       label: 'Days logged',
       scope: 'In this period',
       value: String(offAverage.loggedDayCount),
@@ -69,24 +79,26 @@ export function listLoggingFigures({ adherence, offAverage, days }: Summary): Fi
   ];
 }
 
-function createTimingFigure(label: string, { minutes, observationCount }: TimingMedian): Figure {
-  const basis = formatCount(observationCount, 'off period');
-  const scope = 'Median';
-  return minutes === null
-    ? {
-        label,
-        scope,
-        value: NO_VALUE,
-        unit: '',
-        basis: `${basis}; needs ${MIN_TIMING_OBSERVATIONS}`,
-      }
-    : { label, scope, value: String(minutes), unit: 'min', basis };
+function createTimingFigure(id: string, label: string, median: TimingMedian): Figure {
+  const figure = { id, label, scope: 'Median' };
+  const basis = formatCount(median.observationCount, 'off period');
+  return median.minutes === null
+    ? { ...figure, value: NO_VALUE, unit: '', basis: `${basis}; needs ${MIN_TIMING_OBSERVATIONS}` }
+    : { ...figure, value: String(median.minutes), unit: 'min', basis };
 }
 
 export function listTimingFigures({ doseTiming }: Summary): Figure[] {
   return [
-    createTimingFigure('From last dose to off start', doseTiming.doseToOffStart),
-    createTimingFigure('From dose while off to off end', doseTiming.doseToOffEnd),
+    createTimingFigure(
+      'dose-to-off-start',
+      'From last dose to off start',
+      doseTiming.doseToOffStart,
+    ),
+    createTimingFigure(
+      'dose-to-off-end',
+      'From dose while off to off end',
+      doseTiming.doseToOffEnd,
+    ),
   ];
 }
 

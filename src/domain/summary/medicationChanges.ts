@@ -6,7 +6,7 @@ import { getDayKey, type DayKey, type DayRange } from '../time/calendar';
 export interface MedicationChange {
   day: DayKey;
   name: string;
-  kind: 'started' | 'changed' | 'stopped' | 'restarted';
+  kind: 'added' | 'started' | 'changed' | 'stopped' | 'restarted';
   /** What differs, for the kind `changed`. */
   differences: string[];
 }
@@ -61,7 +61,9 @@ function listChanges({ name, startDate, scheduleHistory }: Medication): Medicati
     changes.push({ day, name, kind, differences });
   }
 
-  addChange(startDate, 'started');
+  // The start date defaults to the day of entry, so that date may not be the start of treatment.
+  const entryDay = scheduleHistory[0] && getRevisionDay(scheduleHistory[0]);
+  addChange(startDate, startDate === entryDay ? 'added' : 'started');
   scheduleHistory.forEach((revision, index) => {
     const previous = scheduleHistory[index - 1];
     const next = scheduleHistory[index + 1];

@@ -8,8 +8,8 @@ import { SECTION_TITLES, SUMMARY_TEXT } from '../../domain/summary/wording';
 import { formatDay, formatDayRange } from '../../domain/time/format';
 import { html, type SafeHtml } from '../print/html';
 import { renderDailyBars, renderDayGrid, renderTypicalDay } from './reportCharts';
-import { needsDenseLayout } from './reportDensity';
 import { renderHeading } from './reportElements';
+import { computeReportLayout, REGULAR_SIZES, ROW_COUNTS, type ReportLayout } from './reportLayout';
 import { renderMedications } from './reportMedications';
 import {
   renderAverageList,
@@ -21,8 +21,6 @@ import {
 } from './reportSections';
 import { REPORT_STYLES } from './reportStyles';
 
-/** Grid rows per page. The second page also holds the daily bars. */
-const ROW_COUNTS = { firstPage: 14, secondPage: 35, laterPage: 43 };
 /** A three-month period has at most three earlier months and one earlier year. */
 const MAX_HEADLINE_AVERAGES = 4;
 const LONG_NAME_LENGTH = 40;
@@ -45,13 +43,13 @@ function renderPage(summary: Summary, content: SafeHtml, isContinuation: boolean
   </article>`;
 }
 
-function renderOverviewCharts(summary: Summary, days: readonly SummaryDay[], isDense: boolean) {
+function renderOverviewCharts(summary: Summary, days: readonly SummaryDay[], layout: ReportLayout) {
   if (!hasRecords(summary)) return html`<section class="empty">${SUMMARY_TEXT.noRecords}</section>`;
   const hasMoreDays = summary.days.length > days.length;
   return html`
-    ${renderDayGrid(summary, days, isDense)}
+    ${renderDayGrid(summary, days, layout.trackHeight)}
     ${hasMoreDays && html`<p class="note">Earlier days continue on the following pages.</p>`}
-    ${renderTypicalDay(summary, isDense)}
+    ${renderTypicalDay(summary, layout.typicalDayHeight)}
   `;
 }
 
@@ -59,7 +57,11 @@ function renderGridPages(summary: Summary, earlierDays: readonly SummaryDay[]): 
   if (earlierDays.length === 0 || !hasRecords(summary)) return [];
   const { secondPage, laterPage } = ROW_COUNTS;
   const renderRows = (startIndex: number, rowCount: number) =>
-    renderDayGrid(summary, earlierDays.slice(startIndex, startIndex + rowCount), false);
+    renderDayGrid(
+      summary,
+      earlierDays.slice(startIndex, startIndex + rowCount),
+      REGULAR_SIZES.trackHeight,
+    );
 
   const pages = [html`${renderDailyBars(summary)}${renderRows(0, secondPage)}`];
   for (let index = secondPage; index < earlierDays.length; index += laterPage) {
@@ -69,13 +71,13 @@ function renderGridPages(summary: Summary, earlierDays: readonly SummaryDay[]): 
 }
 
 /** Returns the content of each page. The grid runs backwards from the period's last day. */
-function listPages(summary: Summary, isDense: boolean): SafeHtml[] {
+function listPages(summary: Summary, layout: ReportLayout): SafeHtml[] {
   const days = [...summary.days].reverse();
   const earlierAverages = listEarlierAverages(summary);
   const hasAveragesPage = earlierAverages.length > MAX_HEADLINE_AVERAGES;
   const overview = html`
     ${renderHeadline(summary, earlierAverages.slice(0, MAX_HEADLINE_AVERAGES))}
-    ${renderOverviewCharts(summary, days.slice(0, ROW_COUNTS.firstPage), isDense)}
+    ${renderOverviewCharts(summary, days.slice(0, ROW_COUNTS.firstPage), layout)}
     ${renderMedications(summary)}
     <div class="columns">${renderDoseTiming(summary)}${renderComparison(summary)}</div>
     ${renderSymptoms(summary)} ${summary.questions.length > 0 && renderQuestions(summary)}
@@ -91,8 +93,8 @@ function listPages(summary: Summary, isDense: boolean): SafeHtml[] {
 
 /** Returns a self-contained document for A4 or Letter. It references no external resource. */
 export function renderReportHtml(summary: Summary): string {
-  const isDense = needsDenseLayout(summary);
-  const pages = listPages(summary, isDense).map((content, index) =>
+  const layout = computeReportLayout(summary);
+  const pages = listPages(summary, layout).map((content, index) =>
     renderPage(summary, content, index > 0),
   );
   return html`<!doctype html>
@@ -108,7 +110,7 @@ export function renderReportHtml(summary: Summary): string {
           ${REPORT_STYLES}
         </style>
       </head>
-      <body class="${clsx({ dense: isDense })}">
+      <body class="${clsx({ dense: layout.isDense })}">
         ${pages}
       </body>
     </html>`.markup;

@@ -23,9 +23,11 @@ import { REPORT_WIDTH } from './reportStyles';
 const AXIS_LAYOUT = {
   width: REPORT_WIDTH,
   fontSize: 9.5,
-  plotLeft: 64,
+  plotLeft: 66,
   plotRight: REPORT_WIDTH - 32,
 };
+
+const MAX_SYMBOL_RADIUS = 3.3;
 
 export function renderDailyBars({ days, changeDays }: Summary): SafeHtml {
   const { plotLeft, plotRight } = AXIS_LAYOUT;
@@ -40,13 +42,13 @@ export function renderDailyBars({ days, changeDays }: Summary): SafeHtml {
 export function renderDayGrid(
   { changeDays }: Summary,
   days: readonly SummaryDay[],
-  isDense: boolean,
+  trackHeight: number,
 ): SafeHtml {
   const drawing = drawDayGrid(days, changeDays, {
     ...AXIS_LAYOUT,
-    trackHeight: isDense ? 13.5 : 17,
-    rowGap: isDense ? 1.5 : 2,
-    symbolRadius: isDense ? 2.3 : 2.7,
+    trackHeight,
+    rowGap: trackHeight / 8,
+    symbolRadius: Math.min(MAX_SYMBOL_RADIUS, trackHeight * 0.17),
     dayStyle: 'weekday',
     hasLabelsAbove: false,
   });
@@ -57,11 +59,11 @@ export function renderDayGrid(
   </section>`;
 }
 
-export function renderTypicalDay(summary: Summary, isDense: boolean): SafeHtml {
-  const drawing = drawTypicalDay(summary.typicalDay, { ...AXIS_LAYOUT, height: isDense ? 62 : 84 });
-  const note = `${TYPICAL_DAY_CAPTION}. Schedule as on ${formatDay(summary.range.to, 'short')}.`;
+export function renderTypicalDay(summary: Summary, height: number): SafeHtml {
+  const drawing = drawTypicalDay(summary.typicalDay, { ...AXIS_LAYOUT, height });
+  const note = `${TYPICAL_DAY_CAPTION}, over the whole period. Schedule as on ${formatDay(summary.range.to, 'short')}.`;
   return html`<section>
-    ${renderHeading(SECTION_TITLES.typicalDay, note, buildTypicalDayLegend())}
+    ${renderHeading(SECTION_TITLES.typicalDay, note, buildTypicalDayLegend(summary.typicalDay))}
     ${renderDrawing(drawing, describeTypicalDay(summary))}
   </section>`;
 }

@@ -12,7 +12,7 @@ import { html, type SafeHtml } from '../print/html';
 import { renderHeading } from './reportElements';
 
 /** With more distinct times than this, each row lists its own times as text. */
-const MAX_TIME_COLUMNS = 10;
+const MAX_TIME_COLUMNS = 13;
 
 interface MedicationRow {
   medication: Medication;
@@ -81,7 +81,8 @@ function renderRegimenTable(summary: Summary, rows: readonly MedicationRow[]): S
         <th class="group" colspan="${DOSE_COUNT_COLUMNS.length}"><h2>Doses in this period</h2></th>
       </tr>
       <tr>
-        ${[...regimenColumns, ...DOSE_COUNT_COLUMNS].map((column) => html`<th>${column}</th>`)}
+        ${regimenColumns.map((column) => html`<th class="time">${column}</th>`)}
+        ${DOSE_COUNT_COLUMNS.map((column) => html`<th>${column}</th>`)}
       </tr>
     </thead>
     <tbody>

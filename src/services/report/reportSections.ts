@@ -1,3 +1,5 @@
+import clsx from 'clsx';
+
 import {
   describeOtherDoses,
   describeOtherSymptoms,
@@ -20,6 +22,9 @@ import { SECTION_TITLES, SUMMARY_TEXT } from '../../domain/summary/wording';
 import { formatDayRange } from '../../domain/time/format';
 import { html, type SafeHtml } from '../print/html';
 import { renderFigure, renderHeading, renderTable } from './reportElements';
+
+/** With more symptom types than this, the columns share the page's width. */
+const MAX_FIXED_WIDTH_COLUMNS = 8;
 
 export function renderAverageList(averages: readonly Figure[]): SafeHtml {
   const items = averages.map(
@@ -47,7 +52,8 @@ export function renderSymptoms(summary: Summary): SafeHtml {
       ${renderHeading(SECTION_TITLES.symptoms, SUMMARY_TEXT.noSymptoms)}
     </section>`;
   }
-  return html`<section class="symptoms">
+  const hasFewTypes = summary.symptoms.length <= MAX_FIXED_WIDTH_COLUMNS;
+  return html`<section class="${clsx('symptoms', { few: hasFewTypes })}">
     ${renderHeading(SECTION_TITLES.symptoms, describeOtherSymptoms(summary) ?? '')}
     ${renderTable(transposeTable(buildSymptomTable(summary)))}
   </section>`;

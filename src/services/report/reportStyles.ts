@@ -19,7 +19,7 @@ export const REPORT_STYLES: SafeHtml = {
       font: 10.5px/1.25 "Helvetica Neue", Roboto, Arial, sans-serif;
       font-variant-numeric: tabular-nums;
       -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none;
-      --section-gap: 12px; --cell-padding: 2px;
+      --section-gap: 9px; --cell-padding: 1.5px;
     }
     body.dense { font-size: 9.5px; line-height: 1.2; --section-gap: 5px; --cell-padding: 0.5px; }
     svg { display: block; }
@@ -67,13 +67,14 @@ export const REPORT_STYLES: SafeHtml = {
     thead th { vertical-align: bottom; border-color: ${outline}; }
     tbody th { font-weight: normal; }
     th:first-child { padding-left: 0; text-align: left; }
-    .symptoms table { width: auto; min-width: 40%; }
-    .symptoms td { width: 64px; }
-    .symptoms tbody th { white-space: nowrap; }
-    .regimen tbody th { overflow-wrap: anywhere; min-width: 150px; }
+    .symptoms.few table { width: auto; }
+    .symptoms.few td { width: 76px; }
+    .symptoms tbody th, .symptoms.few th { white-space: nowrap; }
+    .regimen tbody th { overflow-wrap: anywhere; min-width: 100px; }
     .regimen .group { border: 0; color: inherit; font-size: inherit; text-align: left; }
     .regimen .group h2 { display: inline; margin-right: 5px; }
-    .regimen .amount { background: ${raised}; font-weight: bold; }
+    .regimen .time + .time { padding-left: 1.5px; padding-right: 1.5px; }
+    .regimen .amount { background: ${raised}; border-left: 1px solid white; font-weight: bold; }
     .regimen .schedule { background: ${raised}; text-align: left; white-space: normal; }
     .changes { margin-top: 3px; }
     .changes h3 { display: inline; font-size: inherit; }

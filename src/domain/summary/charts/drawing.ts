@@ -7,20 +7,22 @@ interface LayerStyle {
   stroke?: keyof Palette;
   strokeWidth?: number;
   strokeDasharray?: string;
+  /** Paints the fill over the stroke, so that overlapping shapes share one outline. */
+  hasMergedOutline?: boolean;
 }
 
 /** In paint order. Layers differ in shape as well as in colour, for black-and-white print. */
 const LAYER_STYLES = {
   track: { fill: 'raised' },
   gridLine: { stroke: 'divider' },
-  notRecorded: { stroke: 'outline', strokeDasharray: '1 3' },
+  notRecorded: { stroke: 'outline', strokeDasharray: '2 2.5' },
   changeLine: { stroke: 'gold', strokeWidth: 1.5 },
   off: { fill: 'off' },
   ongoing: { fill: 'offTint', stroke: 'off', strokeDasharray: '3 2' },
   axis: { stroke: 'outline' },
   scheduledLine: { stroke: 'text', strokeDasharray: '3 3' },
   noOff: { fill: 'text' },
-  dose: { fill: 'card', stroke: 'text', strokeWidth: 1.3 },
+  dose: { fill: 'card', stroke: 'text', strokeWidth: 2.4, hasMergedOutline: true },
   skippedDose: { stroke: 'text', strokeWidth: 1.3 },
   dyskinesia: { stroke: 'text', strokeWidth: 1.3 },
   fall: { fill: 'text' },
@@ -59,16 +61,16 @@ export function mergeLayers(shapes: readonly Shape[], palette: Palette) {
   for (const { layer, path } of shapes)
     pathByLayer.set(layer, (pathByLayer.get(layer) ?? '') + path);
 
-  return LAYER_NAMES.filter((name) => pathByLayer.has(name)).map((name) => {
-    const { fill, stroke, strokeWidth = 1, strokeDasharray }: LayerStyle = LAYER_STYLES[name];
-    return {
-      name,
+  return LAYER_NAMES.filter((name) => pathByLayer.has(name)).flatMap((name) => {
+    const style: LayerStyle = LAYER_STYLES[name];
+    const path = {
       d: pathByLayer.get(name),
-      fill: fill ? palette[fill] : 'none',
-      stroke: stroke ? palette[stroke] : 'none',
-      strokeWidth,
-      strokeDasharray,
+      fill: style.fill ? palette[style.fill] : 'none',
+      stroke: style.stroke ? palette[style.stroke] : 'none',
+      strokeWidth: style.strokeWidth ?? 1,
+      strokeDasharray: style.strokeDasharray,
     };
+    return style.hasMergedOutline ? [path, { ...path, stroke: 'none' }] : [path];
   });
 }
 

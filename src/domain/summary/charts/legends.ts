@@ -1,5 +1,6 @@
 import type { DayKey } from '../../time/calendar';
 import type { SummaryDay } from '../days';
+import type { TypicalDay } from '../typicalDay';
 import { SUMMARY_TEXT } from '../wording';
 import type { Shape } from './drawing';
 import { drawBox, drawLine, drawSymbol, type SymbolName } from './shapes';
@@ -63,7 +64,8 @@ export function buildDayGridLegend(
   return entries;
 }
 
-export function buildTypicalDayLegend(): LegendEntry[] {
+export function buildTypicalDayLegend({ scheduledTimes }: TypicalDay): LegendEntry[] {
+  if (scheduledTimes.length === 0) return [createOffEntry()];
   const shapes = [drawLine('scheduledLine', [8, 16], [8, 4]), drawSymbol('dose', [8, 4.5], 3.5)];
   return [createOffEntry(), { label: 'Scheduled dose', shapes }];
 }

@@ -40,13 +40,17 @@ const SYMBOL_POLYLINES: Partial<Record<SymbolName, Point[][]>> = {
   change: [[[0, -1.3], [1.1, 0], [0, 1.3], [-1.1, 0]]],
 };
 
+/** Gives a circle the same visual weight as the other symbols. */
+const CIRCLE_SCALE = 0.8;
+
 export function drawSymbol(layer: SymbolName, [x, y]: Point, radius: number): Shape {
   const polylines = SYMBOL_POLYLINES[layer];
   if (polylines) {
     const scalePoint = ([unitX, unitY]: Point): Point => [x + unitX * radius, y + unitY * radius];
     return { layer, path: polylines.map((line) => formatPolyline(line.map(scalePoint))).join('') };
   }
-  const left = formatPoint([x - radius, y]);
-  const arc = `A${formatPoint([radius, radius])} 0 0 0 `;
-  return { layer, path: `M${left}${arc}${formatPoint([x + radius, y])}${arc}${left}Z` };
+  const circleRadius = radius * CIRCLE_SCALE;
+  const left = formatPoint([x - circleRadius, y]);
+  const arc = `A${formatPoint([circleRadius, circleRadius])} 0 0 0 `;
+  return { layer, path: `M${left}${arc}${formatPoint([x + circleRadius, y])}${arc}${left}Z` };
 }
