@@ -216,7 +216,7 @@ service cloud.firestore {
           'dizziness', 'swallowing', 'sleep', 'mood', 'other'
         ]
         && isOptionalText(data.otherText, 80)
-        && data.severity is int && data.severity >= 1 && data.severity <= 5
+        && isInteger(data.severity, 1, 5)
         && isInstant(data.at)
         && isOptionalText(data.note, 500);
     }
@@ -273,8 +273,10 @@ service cloud.firestore {
 
     // Values. `matches` is an error on anything but a string, which refuses the write.
 
+    // The schemas count code points, as `matches` does. `size` counts an emoji twice.
     function isText(value, maxSize) {
-      return value is string && value.size() <= maxSize;
+      return value is string
+        && (value.size() <= maxSize || value.matches('(?s).{0,' + string(maxSize) + '}'));
     }
 
     function isRequiredText(value, maxSize) {
@@ -305,16 +307,21 @@ service cloud.firestore {
       return value.matches('[+][1-9][0-9]{1,14}');
     }
 
+    // The JavaScript SDK sends -0 as a float.
+    function isInteger(value, minimum, maximum) {
+      return (value is int || value == 0) && value >= minimum && value <= maximum;
+    }
+
     function isInstant(value) {
-      return value is int && value >= 0 && value <= 7258118400000;
+      return isInteger(value, 0, 7258118400000);
     }
 
     function isOffset(value) {
-      return value is int && value >= -1080 && value <= 1080;
+      return isInteger(value, -1080, 1080);
     }
 
     function isOrder(value) {
-      return value is int && value >= 0 && value <= 1000000;
+      return isInteger(value, 0, 1000000);
     }
 
     function isAmount(value) {
