@@ -23,7 +23,7 @@ export function useTelephony() {
       outcome === 'unavailable'
         ? 'Text messages are not available on this phone.'
         : 'The message could not be opened.',
-      { label: 'Call', onPress: () => startCall(phone) },
+      { label: 'Call instead', onPress: () => startCall(phone) },
     );
   }
 

@@ -21,7 +21,10 @@ export function MessageButton({ text, actionLabel, icon, onPress }: MessageButto
     <Tappable
       aria-label={`${actionLabel}: ${text}`}
       onPress={onPress}
-      style={[styles.bubble, { backgroundColor: palette.goldTint, borderColor: palette.gold }]}
+      style={[
+        styles.bubble,
+        { backgroundColor: palette.goldTint, borderColor: palette.cardBorder },
+      ]}
     >
       <AppText style={styles.text}>{text}</AppText>
       {!isCompact && <Icon name={icon} size={24} color={palette.gold} />}

@@ -52,7 +52,7 @@ export function MessageForm({ contactId, messageId }: MessageFormProps) {
         control={form.control}
         name="text"
         label="Message"
-        hint={contact && `Kept ready for ${contact.name}. You choose when to send it.`}
+        hint={contact && `Kept ready for ${contact.name}`}
         limit={TEXT_LIMITS.message}
         multiline
       />

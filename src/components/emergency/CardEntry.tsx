@@ -15,7 +15,7 @@ interface CardEntryProps {
 
 export function CardEntry({ label, value, isProminent, children }: CardEntryProps) {
   return (
-    <View accessible>
+    <View accessible testID={`card-entry-${label}`}>
       <AppText variant="caption" tone="gold" bold>
         {label}
       </AppText>

@@ -51,7 +51,7 @@ export function EmergencyCardForm() {
       <BirthDateField control={form.control} />
       <FormTextField
         {...getFieldProps('emergencyNumber')}
-        hint="The number for an ambulance, such as 112, 911, 999 or 119"
+        hint="For example 112, 911, 999 or 119"
         inputMode="numeric"
       />
       <FormTextField
@@ -62,7 +62,7 @@ export function EmergencyCardForm() {
       <FormTextField
         {...getFieldProps('implantedDevices')}
         {...LONG_TEXT_PROPS}
-        hint="For example a brain stimulator or a pump, and its maker"
+        hint="For example a brain stimulator or a pump"
       />
       <FormTextField
         {...getFieldProps('swallowingNeeds')}

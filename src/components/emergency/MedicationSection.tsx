@@ -11,10 +11,10 @@ import { CARD_LABELS } from '../../domain/emergency/card';
 import { formatMedicationName } from '../../domain/labels';
 import { formatRegimenLines } from '../../domain/medications/regimen';
 import type { Medication } from '../../domain/records/medication';
-import type { EventsQuery } from '../../hooks/useEvents';
+import { useEvents, type EventsQuery } from '../../hooks/useEvents';
 import { useToday } from '../../hooks/useNow';
-import { useRecentEvents } from '../../hooks/useRecentEvents';
 import { useSyncState } from '../../hooks/useSyncState';
+import { hasIncompleteMonth } from '../../services/report/completeness';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { LastDoseEntry } from './LastDoseEntry';
@@ -24,15 +24,12 @@ interface MedicationSectionProps {
   medications: readonly Medication[];
 }
 
-/** Reports `loading` while the current month is incomplete, when its last log may be missing. */
+/** Reports `loading` while the recent months are incomplete, when the last log may be missing. */
 function useCompleteRecentEvents(): EventsQuery {
-  const [, currentMonth] = listRecentMonths(useToday());
-  const query = useRecentEvents();
-  const isComplete = useSyncState(({ restore, damagedMonths }) => {
-    const isRestored = restore === null || restore.completeFromMonth !== null;
-    return isRestored && !damagedMonths.includes(currentMonth);
-  });
-  return isComplete ? query : { status: 'loading' };
+  const months = listRecentMonths(useToday());
+  const query = useEvents(months);
+  const isIncomplete = useSyncState((state) => hasIncompleteMonth(state, months));
+  return isIncomplete ? { status: 'loading' } : query;
 }
 
 export function MedicationSection({ medications }: MedicationSectionProps) {

@@ -7,6 +7,7 @@ import {
 import { z } from 'zod';
 
 import { emergencyNumberField } from '../records/emergencyCard';
+import { phoneField } from '../records/fields';
 
 export type PhoneRegion = CountryCode;
 
@@ -88,7 +89,10 @@ function describeInvalidNumber(text: string, region: PhoneRegion | undefined): s
   return lengthError === 'TOO_LONG' ? MESSAGES.tooLong : MESSAGES.invalid;
 }
 
-/** Schema from typed text to E.164. A number without a country code is read in `region`. */
+/**
+ * Schema from typed text to E.164. A number without a country code is read in `region`. The last
+ * check is needed because some national plans allow more than E.164's 15 digits.
+ */
 export function createPhoneInput(region: PhoneRegion | null) {
   const defaultRegion = region ?? undefined;
   return z
@@ -100,7 +104,8 @@ export function createPhoneInput(region: PhoneRegion | null) {
       if (phone) return phone;
       context.addIssue(syntaxError ?? describeInvalidNumber(text, defaultRegion));
       return z.NEVER;
-    });
+    })
+    .refine((phone) => phoneField.safeParse(phone).success, { error: MESSAGES.tooLong });
 }
 
 /** As `createPhoneInput`, with empty text stored as `null`. */

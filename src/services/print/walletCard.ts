@@ -37,7 +37,7 @@ function renderSheet(panelContents: readonly SafeHtml[]): SafeHtml {
     <p class="instructions">
       <b>Print at actual size. Cut along the solid line.</b> Fold in half on the upright dashed
       line, with the text outside. Fold any other dashed lines in a zigzag, with the lowest number
-      on top. Keep all the parts together.
+      on top.
     </p>
     <div class="panels" style="grid-template-rows: repeat(${rowCount}, auto)">${panels}</div>
   </div>`;

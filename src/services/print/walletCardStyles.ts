@@ -31,7 +31,8 @@ export const WALLET_CARD_STYLES: SafeHtml = {
     }
     .cover .note { line-height: 3.6mm; }
     .heading { font-size: 7pt; letter-spacing: 0.04em; text-transform: uppercase; }
-    .line.heading { height: 3.9mm; line-height: 5mm; }
+    .line.heading { display: flex; gap: 1.5mm; height: 3.9mm; line-height: 5mm; }
+    .line.heading::after { content: ''; flex: 1; margin-top: 2.5mm; border-top: 0.1mm solid #999; }
     .bold { font-weight: bold; }
     footer {
       display: flex; justify-content: space-between; margin-top: auto;

@@ -20,6 +20,11 @@ function estimateWidth(text: string): number {
   return width;
 }
 
+/** Keeps each combining mark with its base character. */
+function splitCharacters(word: string): string[] {
+  return word.match(/\P{M}\p{M}*|\p{M}+/gu) ?? [];
+}
+
 /**
  * Splits `text` into lines no wider than `maxWidthEm`, between words where possible. The lines
  * keep their trailing spaces, so joining them gives `text` back.
@@ -27,7 +32,7 @@ function estimateWidth(text: string): number {
 export function wrapText(text: string, maxWidthEm: number): string[] {
   const isTooWide = (line: string) => estimateWidth(line.trimEnd()) > maxWidthEm;
   const words = text.match(/[^ ]+ *| +/g) ?? [];
-  const segments = words.flatMap((word) => (isTooWide(word) ? Array.from(word) : [word]));
+  const segments = words.flatMap((word) => (isTooWide(word) ? splitCharacters(word) : [word]));
 
   const lines: string[] = [];
   let line = '';

@@ -1,0 +1,54 @@
+import { buildSampleDetails } from '../../../dev/sample/samplePatient';
+import { defineScreenTour } from '../support/screens';
+
+defineScreenTour('adding a contact', async (app, capture) => {
+  await app.open();
+  await app.tap('Contacts');
+  await capture('contacts-empty');
+  await app.tap('Add contact');
+  await capture('contact-form-empty');
+  await app.tap('Choose from address book');
+  await app.tap('Nurse Joanna Bell');
+  await capture('contact-form-numbers');
+  await app.tap('Choose from address book');
+  await app.tap('Deny access');
+  await app.page.getByLabel('Phone number').fill('999');
+  await app.tap('Save');
+  await capture('contact-form-denied');
+  await app.tap(/United Kingdom/);
+  await app.page.getByLabel('Search countries').fill('united');
+  await capture('phone-region');
+  await app.page.getByLabel('Search countries').fill('zzz');
+  await capture('phone-region-empty');
+});
+
+defineScreenTour('contacts and messages', async (app, capture) => {
+  await app.open({ records: buildSampleDetails, device: { hasSms: false } });
+  await app.tap('Contacts');
+  await capture('contacts');
+  await app.tap(/I am fine again/);
+  await capture('contacts-no-sms');
+  await app.tap('Dismiss message');
+  await app.tap('Reorder');
+  await capture('contact-order');
+  await app.tap('Back');
+  await app.tap('Edit Helen Ward');
+  await capture('contact-detail');
+  await app.tap('Edit details');
+  await capture('contact-form');
+  await app.tap('Back');
+  await app.tap('Add a message');
+  await capture('message-form-empty');
+  await app.tap('Back');
+  await app.tap(/^Edit message: I am off/);
+  await capture('message-form');
+  await app.tap('Delete message');
+  await capture('message-delete-sheet');
+  await app.tap('Cancel');
+  await app.tap('Back');
+  await app.tap('Reorder messages');
+  await capture('message-order');
+  await app.tap('Back');
+  await app.tap('Delete contact');
+  await capture('contact-delete-sheet');
+});
