@@ -1,6 +1,6 @@
 import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 
-/** Android's default is 6 MB. A diary of 25 records a day grows by about 4 MB a year. */
+/** Android's default is 6 MB. A diary of 25 records a day grows by about 3 MB a year. */
 const DATABASE_SIZE_MB = 512;
 
 const withAsyncStorageSize: ConfigPlugin = (config) =>

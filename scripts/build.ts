@@ -5,8 +5,8 @@ import path from 'node:path';
 
 import { loadProjectEnv } from '@expo/env';
 
-import { inspectBundles } from './bundleInspection';
 import { readBuildSettings } from '../src/adapters/device/buildSettings';
+import { inspectBundles } from './bundleInspection';
 
 const PROJECT_ROOT = path.join(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'dist');

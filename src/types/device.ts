@@ -85,6 +85,7 @@ export interface EmergencyShortcut {
 }
 
 export interface SystemServices {
+  getAppVersion: () => string;
   /** The device's ISO 3166 region. */
   getRegion: () => string | null;
   openAppSettings: () => Promise<void>;

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
@@ -8,6 +9,8 @@ import type { SystemServices } from '../../types/device';
 import { ignoreFailure } from './nativeErrors';
 
 export const systemServices: SystemServices = {
+  getAppVersion: () => Constants.expoConfig?.version ?? 'unknown',
+
   getRegion: () => getLocales()[0].regionCode,
 
   openAppSettings: () => Linking.openSettings(),

@@ -1,11 +1,11 @@
-import { isDiaryComplete, readExportMonths, type ExportControls } from './exportSource';
-import { generateCsv } from './generateCsv';
-import { generateJson } from './generateJson';
 import { getLocalDay } from '../../domain/time/calendar';
 import { formatIsoLocalTime } from '../../domain/time/format';
 import type { Account } from '../../types/account';
 import type { Clock } from '../../types/clock';
 import type { SharedFile } from '../../types/device';
+import { isDiaryComplete, readExportMonths, type ExportControls } from './exportSource';
+import { generateCsv } from './generateCsv';
+import { generateJson } from './generateJson';
 
 export type ExportFormat = SharedFile['format'];
 

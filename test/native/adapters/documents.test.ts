@@ -1,8 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { createCodedError, describeOnAndroid, describeOnIos, native } from './nativeModules';
 import { documents } from '../../../src/adapters/device/documents/documents';
 import { systemServices } from '../../../src/adapters/device/system';
+import { createCodedError, describeOnAndroid, describeOnIos, native } from './nativeModules';
 
 function listCachedFileNames(directory = Paths.cache) {
   return directory

@@ -1,5 +1,5 @@
-import { describeOnAndroid, describeOnIos, flushPromises, isIos, native } from './nativeModules';
 import { createNotifications } from '../../../src/adapters/device/notifications/notifications';
+import { describeOnAndroid, describeOnIos, flushPromises, isIos, native } from './nativeModules';
 
 // An import would load the library before the native module mocks.
 const { AndroidImportance } = require('expo-notifications');

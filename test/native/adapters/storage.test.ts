@@ -1,6 +1,6 @@
-import { describeOnIos, keychainEntries, native, storedValues } from './nativeModules';
 import { deviceSecretStore } from '../../../src/adapters/device/secretStore';
 import { deviceStorage } from '../../../src/adapters/device/storage';
+import { describeOnIos, keychainEntries, native, storedValues } from './nativeModules';
 
 describe('deviceStorage', () => {
   test('returns values in key order, with null for an absent key', async () => {

@@ -1,11 +1,11 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { createCodedError, describeOnAndroid, describeOnIos, native } from './nativeModules';
 import { addressBook } from '../../../src/adapters/device/addressBook';
 import { deviceLock } from '../../../src/adapters/device/deviceLock';
 import { systemPicker } from '../../../src/adapters/device/picker';
 import { telephony } from '../../../src/adapters/device/telephony';
+import { createCodedError, describeOnAndroid, describeOnIos, native } from './nativeModules';
 
 const PHONE = '+442079460123';
 

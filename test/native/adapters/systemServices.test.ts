@@ -1,6 +1,5 @@
 import { AccessibilityInfo, AppState, DeviceEventEmitter, Linking } from 'react-native';
 
-import { flushPromises, native } from './nativeModules';
 import { deviceClock } from '../../../src/adapters/device/clock';
 import { createEmergencyShortcut } from '../../../src/adapters/device/emergencyShortcut';
 import { feedback } from '../../../src/adapters/device/feedback';
@@ -8,6 +7,7 @@ import { appLifecycle } from '../../../src/adapters/device/lifecycle';
 import { createNetworkMonitor } from '../../../src/adapters/device/network';
 import { speech } from '../../../src/adapters/device/speech';
 import { systemServices } from '../../../src/adapters/device/system';
+import { flushPromises, native } from './nativeModules';
 
 // The library copies `initial` once at import. This getter lets each test choose it.
 jest.mock('expo-quick-actions', () =>

@@ -1,3 +1,4 @@
+import { createExportFile } from '../../../../src/services/export/createExportFile';
 import {
   createDiary,
   exportCsvRows,
@@ -6,7 +7,6 @@ import {
   factory,
   getDayTotals,
 } from './exportSupport';
-import { createExportFile } from '../../../../src/services/export/createExportFile';
 
 const medication = factory.buildMedication({ name: 'レボドパ', strength: '25/100' });
 

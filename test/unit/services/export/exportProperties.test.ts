@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { createDiary, exportCsvRows, exportJson, factory, getDayTotals } from './exportSupport';
 import { MINUTE_MS } from '../../../../src/domain/time/calendar';
 import { loadSummary } from '../../../../src/services/report/loadSummary';
+import { createDiary, exportCsvRows, exportJson, factory, getDayTotals } from './exportSupport';
 
 const RANGE = { from: '2025-12-01', to: '2026-04-30' };
 const MONTH_BOUNDARIES = ['2026-01-01', '2026-02-01', '2026-04-01'].map(Date.parse);
