@@ -1,3 +1,5 @@
+import Constants from 'expo-constants';
+
 import type { Feedback, Speech, SystemServices } from '../../src/types/device';
 import { showSystemDialog } from './systemDialog';
 
@@ -28,6 +30,7 @@ export const browserSpeech: Speech = {
 };
 
 export const browserSystem: SystemServices = {
+  getAppVersion: () => Constants.expoConfig?.version ?? '',
   getRegion: () => new Intl.Locale(navigator.language).region ?? null,
   async openAppSettings() {
     await showSystemDialog('Phone settings', ['Daytide'], ['Close']);

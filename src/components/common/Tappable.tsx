@@ -48,7 +48,6 @@ export function Tappable({
       {...props}
       pressRetentionOffset={REPEAT_RADIUS}
       onPressIn={(event) => tapFilter.claimTouch(event.nativeEvent.timestamp, control)}
-      onPressOut={(event) => tapFilter.endTouch(event.nativeEvent.timestamp)}
       onPress={() => tapFilter.resolvePress(control)}
       style={({ pressed }) => [
         styles.target,

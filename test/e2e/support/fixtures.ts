@@ -21,7 +21,7 @@ async function watchContext(context: BrowserContext, violations: string[]) {
     const isProblem = ['warning', 'error'].includes(message.type());
     if (isProblem && !BROWSER_MESSAGES.test(message.text())) violations.push(message.text());
   });
-  context.on('weberror', (error) => violations.push(String(error.error().stack)));
+  context.on('weberror', (error) => violations.push(String(error.error())));
   context.on('request', (request) => {
     const { hostname } = new URL(request.url());
     if (!['', 'localhost', LOOPBACK_HOST].includes(hostname))
