@@ -56,7 +56,7 @@ export function generateDiary(
   factory: RecordFactory,
   { now, zone, dayCount, seed = 'daytide', eventsPerDay }: DiaryOptions,
 ): EntityRecord[] {
-  const getRandom = seedrandom(seed);
+  let getRandom = seedrandom(seed);
   const getInteger = (min: number, max: number) => min + Math.floor(getRandom() * (max - min + 1));
   const getTime = (day: number, minute: number) =>
     toZonedInstant(resolveLocalTime(day, minute, zone), zone);
@@ -112,6 +112,8 @@ export function generateDiary(
   }
 
   function generateDay(day: number) {
+    // Seeding each day gives diaries of different lengths the same recent days.
+    if (eventsPerDay !== undefined) getRandom = seedrandom(`${seed}/${day}`);
     if (eventsPerDay === undefined && day !== today && getRandom() < 0.06) return [];
     const events = [
       ...medications.flatMap((medication) => generateDoses(day, medication)),

@@ -34,30 +34,33 @@ export function buildSampleMedications(
   };
   const scheduleHistory = [...levodopa.record.scheduleHistory, revision];
 
+  // Medications are listed in order of entry.
+  const getEntryTime = (index: number) => ({ ...enteredAt, instant: enteredAt.instant + index });
+
   return [
     { ...levodopa, record: { ...levodopa.record, ...regimen, scheduleHistory } },
     factory.buildMedication({
-      enteredAt,
+      enteredAt: getEntryTime(1),
       name: 'Entacapone',
       strength: '200 mg',
       scheduledTimes: ['06:00', '12:00', '15:00', '18:00'],
     }),
     factory.buildMedication({
-      enteredAt,
+      enteredAt: getEntryTime(2),
       name: 'Amantadine',
       strength: '100 mg',
       form: 'capsule',
       scheduledTimes: ['06:00', '12:00'],
     }),
     factory.buildMedication({
-      enteredAt,
+      enteredAt: getEntryTime(3),
       name: 'Rotigotine',
       strength: '6 mg',
       form: 'patch',
       scheduledTimes: ['06:00'],
     }),
     factory.buildMedication({
-      enteredAt,
+      enteredAt: getEntryTime(4),
       name: 'Co-beneldopa dispersible',
       strength: '12.5/50 mg',
     }),

@@ -23,13 +23,11 @@ export async function updateServerProfile(
   userId: string,
   changes: Partial<Profile>,
 ): Promise<void> {
-  await adminFirestore
-    .doc(`users/${userId}`)
-    .update({
-      ...changes,
-      updatedAt: FieldValue.increment(1),
-      syncedAt: FieldValue.serverTimestamp(),
-    });
+  await adminFirestore.doc(`users/${userId}`).update({
+    ...changes,
+    updatedAt: FieldValue.increment(1),
+    syncedAt: FieldValue.serverTimestamp(),
+  });
 }
 
 /** Includes deleted records. */
