@@ -66,10 +66,16 @@ export function createMemoryRemote(
         .sort((first, second) => sign * comparePositions(first.position, second.position))
         .slice(0, limit);
     },
-    async countDocuments(userId, entity, range) {
-      return listAll(userId, entity, 'syncedAt')
-        .filter(({ position }) => !range?.after || comparePositions(position, range.after) > 0)
-        .filter(({ position }) => !range || comparePositions(position, range.through) <= 0).length;
+    async countDocuments(userId, entity) {
+      checkAccess(userId);
+      return database.getCollection(userId, entity).size;
+    },
+    async getChecksum(userId, entity, { after, through }) {
+      const documents = listAll(userId, entity, 'syncedAt').filter(
+        ({ position }) => position.value > after && position.value <= through,
+      );
+      const updatedAtSum = documents.reduce((sum, { data }) => sum + Number(data.updatedAt), 0);
+      return { count: documents.length, updatedAtSum };
     },
   };
 }

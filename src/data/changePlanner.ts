@@ -52,8 +52,9 @@ export function planMerge(
   cache: PartitionCache,
   change: EntityRecord,
   needsUpload: boolean,
-): JournalEntry | null {
+): JournalEntry {
   const stored = findStoredVersion(cache, change);
-  if (stored && stored.record.updatedAt > change.record.updatedAt) return null;
-  return createEntry(change, stored, needsUpload);
+  const isStale = stored !== null && stored.record.updatedAt > change.record.updatedAt;
+  // Damage to an origin month can leave a stale version in another month, which this removes.
+  return isStale ? createEntry(stored, change, false) : createEntry(change, stored, needsUpload);
 }

@@ -51,14 +51,14 @@ export async function openDeviceCopy(storage: KeyValueStore, userId: string) {
   /** Makes `changes` visible. `plan` decides, under the journal's mutex, what each one does. */
   async function commit(
     changes: readonly EntityRecord[],
-    plan: (change: EntityRecord) => JournalEntry | null,
+    plan: (change: EntityRecord, index: number) => JournalEntry,
   ): Promise<void> {
     const names = [...new Set(changes.flatMap(listPartitionNames))];
     await cache.load(names);
     await journal.mutex.runExclusive(async () => {
       // Reads only if a partition was evicted while this commit waited for the mutex.
       await cache.load(names);
-      const entries = changes.map(plan).filter((entry) => entry !== null);
+      const entries = changes.map(plan);
       const journalEntries = entries.filter(needsJournal);
       if (journalEntries.length > 0 || journal.hasFailedWrite()) {
         await journal.write({ entries: journal.getState().entries.concat(journalEntries) });

@@ -16,8 +16,8 @@ const cursorSchema = z.object({
   settled: positionSchema,
   /** The last document read. The range after `settled` through `latest` is the overlap. */
   latest: positionSchema,
-  /** The number of documents read in the overlap. */
-  overlapCount: z.int(),
+  /** The checksum of the documents read in the overlap. */
+  overlap: z.object({ count: z.int(), updatedAtSum: z.number() }),
   /** The device time at which `latest` was first read. */
   readAt: z.number(),
 });

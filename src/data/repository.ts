@@ -12,20 +12,12 @@ import {
   type PartitionName,
 } from './partition';
 
-interface RepositoryOptions {
-  userId: string;
-  deviceCopy: DeviceCopy;
-  clock: Clock;
-  onSave: () => void;
-}
-
 /** Loads the reference data, the open off periods, and the current and previous months. */
-export async function openRepository({
-  userId,
-  deviceCopy,
-  clock,
-  onSave,
-}: RepositoryOptions): Promise<DiaryRepository> {
+export async function openRepository(
+  userId: string,
+  deviceCopy: DeviceCopy,
+  clock: Clock,
+): Promise<DiaryRepository> {
   const { cache, diary } = deviceCopy;
 
   async function loadPartitions(names: readonly PartitionName[]): Promise<void> {
@@ -36,7 +28,6 @@ export async function openRepository({
   }
 
   async function save(changes: readonly EntityRecord[]): Promise<void> {
-    if (changes.length === 0) return;
     const changesByKey = new Map<string, EntityRecord>();
     for (const { entity, record } of changes) {
       const validation = validateRecord(userId, entity, record);
@@ -44,13 +35,17 @@ export async function openRepository({
       changesByKey.set(getRecordKey(validation.change), validation.change);
     }
     const now = clock.now();
-    await deviceCopy.commit([...changesByKey.values()], (change) => planSave(cache, change, now));
-    onSave();
+    // Distinct stamps let a pull's checksum tell the records of one save apart.
+    await deviceCopy.commit([...changesByKey.values()], (change, index) =>
+      planSave(cache, change, now + index),
+    );
   }
 
   const currentMonth = toMonthKey(getLocalDay(clock.now(), clock));
   const recentMonths = [addMonths(currentMonth, -1), currentMonth];
-  await loadPartitions([...REFERENCE_ENTITIES, OPEN_OFF_PERIODS, ...recentMonths]);
+  await loadPartitions([...REFERENCE_ENTITIES, OPEN_OFF_PERIODS]);
+  // The emergency card must open without them. A screen that needs a month reads it again.
+  await loadPartitions(recentMonths).catch(() => undefined);
 
   return {
     store: diary.store,

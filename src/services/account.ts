@@ -1,8 +1,11 @@
+import { Mutex } from 'async-mutex';
+
 import { openDeviceCopy } from '../data/deviceCopy';
 import { migrateDeviceCopy } from '../data/migrations';
 import { PULL_STATE_KEY } from '../data/pullState';
 import { openRepository } from '../data/repository';
 import { getAccountPrefix } from '../data/valueStore';
+import type { EntityRecord } from '../domain/records/entities';
 import type { OpenAccountResult } from '../types/account';
 import type { Platform } from '../types/platform';
 import type { KeyValueStore } from '../types/storage';
@@ -25,7 +28,9 @@ export async function openAccount(
   if (format === 'newer-format') return { status: 'newer-format' };
 
   const deviceCopy = await openDeviceCopy(storage, userId);
+  const repository = await openRepository(userId, deviceCopy, clock);
   const { requestPush, ...sync } = createSyncController(platform, userId, deviceCopy);
+  const saveMutex = new Mutex();
   let checkpointTimer: ReturnType<typeof setTimeout> | undefined;
 
   function flushSaves(): void {
@@ -34,20 +39,23 @@ export async function openAccount(
     requestPush();
   }
 
-  function scheduleFlush(): void {
-    clearTimeout(checkpointTimer);
-    if (deviceCopy.getJournalState().entries.length >= MAX_JOURNAL_ENTRIES) flushSaves();
-    else checkpointTimer = setTimeout(flushSaves, CHECKPOINT_DELAY_MS);
+  function save(changes: readonly EntityRecord[]): Promise<void> {
+    return saveMutex.runExclusive(async () => {
+      await repository.save(changes);
+      clearTimeout(checkpointTimer);
+      if (deviceCopy.getJournalState().entries.length >= MAX_JOURNAL_ENTRIES) flushSaves();
+      else checkpointTimer = setTimeout(flushSaves, CHECKPOINT_DELAY_MS);
+    });
   }
 
   async function close(): Promise<void> {
     sync.stop();
-    await deviceCopy.close();
+    await saveMutex.runExclusive(deviceCopy.close);
     clearTimeout(checkpointTimer);
   }
 
-  const repository = await openRepository({ userId, deviceCopy, clock, onSave: scheduleFlush });
-  return { status: 'opened', account: { userId, repository, sync, close } };
+  const account = { userId, repository: { ...repository, save }, sync, close };
+  return { status: 'opened', account };
 }
 
 /** Removes the device copy of `userId`, whose account must be closed. */

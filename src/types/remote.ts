@@ -40,10 +40,16 @@ export interface PageQuery {
   limit: number;
 }
 
-/** A range in ascending `syncedAt` order. `after` is exclusive and `through` is inclusive. */
-export interface SyncedRange {
-  after: Position | null;
-  through: Position;
+/** A range of `syncedAt` in microseconds. `after` is exclusive and `through` is inclusive. */
+interface SyncedRange {
+  after: number;
+  through: number;
+}
+
+/** Changes when a document enters a range, leaves it, or is edited within it. */
+export interface Checksum {
+  count: number;
+  updatedAtSum: number;
 }
 
 /**
@@ -57,5 +63,6 @@ export interface RemoteStore {
   writeRecord: (userId: string, change: EntityRecord) => Promise<void>;
   readDocument: (userId: string, entity: EntityName, id: string) => Promise<RemoteDocument | null>;
   listDocuments: (userId: string, query: PageQuery) => Promise<ListedDocument[]>;
-  countDocuments: (userId: string, entity: CollectionName, range?: SyncedRange) => Promise<number>;
+  countDocuments: (userId: string, entity: CollectionName) => Promise<number>;
+  getChecksum: (userId: string, entity: CollectionName, range: SyncedRange) => Promise<Checksum>;
 }

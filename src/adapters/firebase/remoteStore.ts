@@ -1,8 +1,9 @@
 import {
   collection,
+  count,
   doc,
   documentId,
-  endAt,
+  getAggregate,
   getCount,
   getDoc,
   getDocs,
@@ -11,16 +12,16 @@ import {
   query,
   serverTimestamp,
   setDoc,
+  setLogLevel,
   startAfter,
+  sum,
   Timestamp,
+  where,
   type Firestore,
   type Query,
   type QueryDocumentSnapshot,
 } from 'firebase/firestore/lite';
 
-import { fetchAccountStatus } from './accountStatus';
-import type { FirebaseConnection } from './connection';
-import { sendRequest } from './remoteStoreRequest';
 import type { EntityName } from '../../domain/records/entities';
 import {
   RemoteError,
@@ -29,8 +30,10 @@ import {
   type Position,
   type RemoteDocument,
   type RemoteStore,
-  type SyncedRange,
 } from '../../types/remote';
+import { fetchAccountStatus } from './accountStatus';
+import type { FirebaseConnection } from './connection';
+import { sendRequest } from './remoteStoreRequest';
 
 const MICROSECONDS_PER_SECOND = 1_000_000;
 
@@ -39,10 +42,13 @@ function getDocumentRef(firestore: Firestore, userId: string, entity: EntityName
   return doc(firestore, 'users', userId, entity, id);
 }
 
+function toTimestamp(microseconds: number): Timestamp {
+  const seconds = Math.floor(microseconds / MICROSECONDS_PER_SECOND);
+  return new Timestamp(seconds, (microseconds % MICROSECONDS_PER_SECOND) * 1000);
+}
+
 function toCursorValues(field: PageQuery['orderBy'], { value, id }: Position): unknown[] {
-  if (field !== 'syncedAt') return [value, id];
-  const seconds = Math.floor(value / MICROSECONDS_PER_SECOND);
-  return [new Timestamp(seconds, (value % MICROSECONDS_PER_SECOND) * 1000), id];
+  return [field === 'syncedAt' ? toTimestamp(value) : value, id];
 }
 
 function toRemoteDocument(snapshot: QueryDocumentSnapshot): RemoteDocument {
@@ -59,22 +65,21 @@ function toListedDocument(snapshot: QueryDocumentSnapshot, field: string): Liste
   return { ...toRemoteDocument(snapshot), position: { value, id: snapshot.id } };
 }
 
-function applyOrder(
-  source: Query,
-  order: Pick<PageQuery, 'orderBy' | 'direction' | 'after'>,
-): Query {
-  const { orderBy: field, direction, after } = order;
-  const ordered = query(source, orderBy(field, direction), orderBy(documentId(), direction));
-  return after ? query(ordered, startAfter(...toCursorValues(field, after))) : ordered;
-}
-
-function applyRange(source: Query, { after, through }: SyncedRange): Query {
-  const ordered = applyOrder(source, { orderBy: 'syncedAt', direction: 'asc', after });
-  return query(ordered, endAt(...toCursorValues('syncedAt', through)));
+function selectPage(source: Query, page: PageQuery): Query {
+  const { orderBy: field, direction, after } = page;
+  const firstPage = query(
+    source,
+    orderBy(field, direction),
+    orderBy(documentId(), direction),
+    limit(page.limit),
+  );
+  return after ? query(firstPage, startAfter(...toCursorValues(field, after))) : firstPage;
 }
 
 /** Uses Firestore Lite, which fails at once when offline. The full SDK's writes would hang. */
 export function createRemoteStore(connection: FirebaseConnection): RemoteStore {
+  // By default the SDK logs the body of every failed request, which holds health data.
+  setLogLevel('silent');
   return {
     isAccountActive: (userId) =>
       sendRequest(connection, userId, async () => {
@@ -95,14 +100,23 @@ export function createRemoteStore(connection: FirebaseConnection): RemoteStore {
     listDocuments: (userId, page) =>
       sendRequest(connection, userId, async (firestore) => {
         const source = collection(firestore, 'users', userId, page.entity);
-        const { docs } = await getDocs(query(applyOrder(source, page), limit(page.limit)));
+        const { docs } = await getDocs(selectPage(source, page));
         return docs.map((snapshot) => toListedDocument(snapshot, page.orderBy));
       }),
-    countDocuments: (userId, entity, range) =>
+    countDocuments: (userId, entity) =>
       sendRequest(connection, userId, async (firestore) => {
-        const source = collection(firestore, 'users', userId, entity);
-        const snapshot = await getCount(range ? applyRange(source, range) : source);
+        const snapshot = await getCount(collection(firestore, 'users', userId, entity));
         return snapshot.data().count;
+      }),
+    getChecksum: (userId, entity, { after, through }) =>
+      sendRequest(connection, userId, async (firestore) => {
+        const range = query(
+          collection(firestore, 'users', userId, entity),
+          where('syncedAt', '>', toTimestamp(after)),
+          where('syncedAt', '<=', toTimestamp(through)),
+        );
+        const fields = { count: count(), updatedAtSum: sum('updatedAt') };
+        return (await getAggregate(range, fields)).data();
       }),
   };
 }

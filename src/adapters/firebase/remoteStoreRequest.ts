@@ -3,9 +3,9 @@ import { signOut, type User } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore/lite';
 import pTimeout from 'p-timeout';
 
+import { RemoteError } from '../../types/remote';
 import { fetchAccountStatus } from './accountStatus';
 import type { FirebaseConnection } from './connection';
-import { RemoteError } from '../../types/remote';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 

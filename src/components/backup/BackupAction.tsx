@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { describeBackup } from './backupText';
 import { useAccount } from '../../contexts/AccountContext';
 import { useSession } from '../../contexts/SessionContext';
 import { useToaster } from '../../contexts/ToastContext';
@@ -8,6 +7,7 @@ import { useSyncState } from '../../hooks/useSyncState';
 import { requestSignIn } from '../../services/session/signIn';
 import type { SyncState } from '../../types/sync';
 import { ActionButton } from '../common/ActionButton';
+import { describeBackup } from './backupText';
 
 function isBackedUp({ blocker, pendingCount }: SyncState): boolean {
   return blocker === null && pendingCount === 0;

@@ -1,8 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { BackupAction } from './BackupAction';
-import { describeBackup, listPendingLabels } from './backupText';
-import { RestoreNotice } from './RestoreNotice';
 import { SPACE } from '../../constants/layout';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -14,6 +11,9 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { SectionHeading } from '../common/SectionHeading';
+import { BackupAction } from './BackupAction';
+import { describeBackup, listPendingLabels } from './backupText';
+import { RestoreNotice } from './RestoreNotice';
 
 function useLastBackupText(): string {
   const { clock } = usePlatform();

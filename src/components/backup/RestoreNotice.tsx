@@ -1,10 +1,10 @@
-import { describeDamage } from './backupText';
-import { useSustainedFlag } from './useSustainedFlag';
 import { useSyncState } from '../../hooks/useSyncState';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Notice } from '../common/Notice';
 import { ProgressMeter } from '../common/ProgressMeter';
+import { describeDamage } from './backupText';
+import { useSustainedFlag } from './useSustainedFlag';
 
 function formatProgress(restoredCount: number, totalCount: number): string {
   const shownCount = Math.min(restoredCount, totalCount);

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { useSustainedFlag } from './useSustainedFlag';
 import { MIN_TARGET_SIZE, RADIUS } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatCount } from '../../domain/labels';
@@ -9,6 +8,7 @@ import { useSyncState } from '../../hooks/useSyncState';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
+import { useSustainedFlag } from './useSustainedFlag';
 
 const MAX_DISPLAYED_COUNT = 999;
 

@@ -1,6 +1,6 @@
-import { isDenied, throwIfAccountDeleted, type SyncContext } from './syncContext';
 import { RemoteError } from '../../types/remote';
 import type { SyncBlocker } from '../../types/sync';
+import { isDenied, throwIfAccountDeleted, type SyncContext } from './syncContext';
 
 function toBlocker(error: unknown): SyncBlocker {
   if (!(error instanceof RemoteError)) return 'storage-failure';

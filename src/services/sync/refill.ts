@@ -13,7 +13,8 @@ import {
   type MonthKey,
 } from '../../domain/time/calendar';
 import type { Position } from '../../types/remote';
-import { INITIAL_CURSOR, pullChanges, saveCursor } from './pull';
+import { INITIAL_CURSOR, saveCursor } from './cursor';
+import { pullChanges } from './pull';
 import { restoreEventPage } from './restore';
 import type { SyncContext } from './syncContext';
 

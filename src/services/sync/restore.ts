@@ -6,7 +6,8 @@ import { MAX_INSTANT, MAX_OFFSET_MINUTES } from '../../domain/records/limits';
 import { addMonths, getMonthKey } from '../../domain/time/calendar';
 import type { PageQuery, Position } from '../../types/remote';
 import type { RestoreProgress } from '../../types/sync';
-import { fetchEndCursor, PAGE_SIZE, pullChanges, saveCursor } from './pull';
+import { fetchEndCursor, saveCursor } from './cursor';
+import { PAGE_SIZE, pullChanges } from './pull';
 import { storeDocuments } from './storeDocuments';
 import { waitForAll, type SyncContext } from './syncContext';
 

@@ -2,14 +2,14 @@ import type { PartitionName } from '../../data/partition';
 import { rebuildPartitions } from '../../data/repair';
 import { ENTITY_NAMES, type EntityName } from '../../domain/records/entities';
 import { MINUTE_MS, type Instant } from '../../domain/time/calendar';
+import type { SyncBlocker } from '../../types/sync';
+import { recordFailure, recordSuccess } from './passOutcome';
 import { pullChanges } from './pull';
 import { pushOutbox } from './push';
 import { refillPartition } from './refill';
 import { restoreDiary } from './restore';
 import { recheckUnreadable } from './storeDocuments';
 import type { SyncContext } from './syncContext';
-import { recordFailure, recordSuccess } from './passOutcome';
-import type { SyncBlocker } from '../../types/sync';
 
 /** This soon after a full pull, the pull after an upload reads only the uploaded entities. */
 const FULL_PULL_INTERVAL_MS = 2 * MINUTE_MS;
