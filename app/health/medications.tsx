@@ -2,5 +2,5 @@ import { MedicationList } from '../../src/components/medications/MedicationList'
 import { RemindersRow } from '../../src/components/reminders/RemindersRow';
 
 export function MedicationsScreen() {
-  return <MedicationList listHeader={<RemindersRow />} />;
+  return <MedicationList listFooter={<RemindersRow />} />;
 }

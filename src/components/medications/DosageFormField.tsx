@@ -42,7 +42,7 @@ export function DosageFormField({ control }: DosageFormFieldProps) {
     backgroundColor: palette.card,
   };
   const picker = (
-    <View style={[styles.frame, { borderColor: palette.outline }]}>
+    <View style={[styles.frame, { backgroundColor: palette.card, borderColor: palette.outline }]}>
       <Picker
         accessibilityLabel={LABEL}
         selectedValue={field.value}
@@ -84,6 +84,6 @@ export function DosageFormField({ control }: DosageFormFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', borderRadius: RADIUS.control, borderWidth: 2 },
-  picker: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACE.sm, borderWidth: 0 },
+  frame: { paddingHorizontal: SPACE.sm, borderRadius: RADIUS.control, borderWidth: 2 },
+  picker: { minHeight: MIN_TARGET_SIZE, borderWidth: 0 },
 });

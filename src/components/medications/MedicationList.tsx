@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACE } from '../../constants/layout';
 import { compareMedications, getMedicationStatus } from '../../domain/medications/status';
 import { useDiary } from '../../hooks/useDiary';
-import { useToday } from '../../hooks/useNow';
 import { useHasReferenceData } from '../../hooks/useHasReferenceData';
+import { useToday } from '../../hooks/useNow';
 import { ActionButton } from '../common/ActionButton';
 import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';
@@ -21,11 +23,11 @@ const SECTIONS = [
 ] as const;
 
 interface MedicationListProps {
-  /** Shown above the list when there are medications. */
-  listHeader: ReactNode;
+  /** Shown below the list when there are medications. */
+  listFooter: ReactNode;
 }
 
-export function MedicationList({ listHeader }: MedicationListProps) {
+export function MedicationList({ listFooter }: MedicationListProps) {
   const navigation = useNavigation();
   const today = useToday();
   const isRestoring = !useHasReferenceData();
@@ -41,7 +43,7 @@ export function MedicationList({ listHeader }: MedicationListProps) {
       <StackPage title={TITLE}>
         {isRestoring && <Notice text="Any medications in your backup are still on their way." />}
         <EmptyState
-          icon="medkit-outline"
+          icon="pill"
           title="No medications yet"
           hint="Add each one with its times. A dose then takes one tap to log."
           action={addAction}
@@ -52,7 +54,6 @@ export function MedicationList({ listHeader }: MedicationListProps) {
 
   return (
     <StackPage title={TITLE} footer={<ActionButton variant="primary" icon="add" {...addAction} />}>
-      {listHeader}
       {SECTIONS.map(({ status, title }) => {
         const members = medications.filter((item) => getMedicationStatus(item, today) === status);
         return (
@@ -69,6 +70,9 @@ export function MedicationList({ listHeader }: MedicationListProps) {
           </Fragment>
         );
       })}
+      <View style={styles.listFooter}>{listFooter}</View>
     </StackPage>
   );
 }
+
+const styles = StyleSheet.create({ listFooter: { marginTop: SPACE.lg } });

@@ -1,10 +1,10 @@
 import { formatMedicationName } from '../../domain/labels';
-import { formatRegimenLines } from '../../domain/medications/regimen';
 import type { MedicationStatus } from '../../domain/medications/status';
 import type { Medication } from '../../domain/records/medication';
 import { formatDay } from '../../domain/time/format';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
+import { RegimenSummary } from './RegimenSummary';
 
 interface MedicationRowProps {
   medication: Medication;
@@ -23,9 +23,9 @@ export function MedicationRow({ medication, status, onPress }: MedicationRowProp
   const title = formatMedicationName(medication.name, medication.strength);
   if (status === 'stopped') return <ListRow title={title} detail={dateNote} onPress={onPress} />;
 
-  const regimen = formatRegimenLines(medication, medication.form).join('\n');
   return (
-    <ListRow title={title} detail={regimen} onPress={onPress}>
+    <ListRow title={title} onPress={onPress}>
+      <RegimenSummary medication={medication} />
       {dateNote !== null && (
         <AppText variant="caption" tone="gold" bold>
           {dateNote}

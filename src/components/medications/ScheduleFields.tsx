@@ -24,6 +24,7 @@ export function ScheduleFields({ control }: ScheduleFieldsProps) {
   const { fields, replace } = useFieldArray({ control, name: 'doses' });
   const [form, doseAmount, doses] = useWatch({ control, name: ['form', 'doseAmount', 'doses'] });
   const hasOwnAmounts = doses.some((dose) => dose.amount !== null);
+  const amountHint = AMOUNT_HINTS[form] ?? 'One dose, in the unit on your prescription.';
   const setDoses = (nextDoses: DoseDraft[]) => replace(sortByTime(nextDoses));
 
   function addTime(time: ClockTime) {
@@ -37,7 +38,7 @@ export function ScheduleFields({ control }: ScheduleFieldsProps) {
         control={control}
         name="doseAmount"
         label="Usual amount"
-        hint={AMOUNT_HINTS[form] ?? 'One dose, in the unit on your prescription.'}
+        hint={hasOwnAmounts ? 'Only for doses outside the times below.' : amountHint}
       />
       <TimesField
         times={doses.map((dose) => dose.time)}

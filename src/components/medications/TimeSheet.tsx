@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { SPACE } from '../../constants/layout';
 import type { ClockTime } from '../../domain/time/calendar';
 import { ActionButton } from '../common/ActionButton';
 import { Sheet } from '../common/Sheet';
@@ -41,8 +43,11 @@ export function TimeSheet({ initialTime, otherTimes, onDone, onRemove, onClose }
           icon="trash-outline"
           label="Remove this time"
           onPress={onRemove}
+          style={styles.removeButton}
         />
       )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ removeButton: { marginTop: SPACE.lg } });

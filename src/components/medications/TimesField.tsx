@@ -27,7 +27,9 @@ export function TimesField({ times, onAdd, onReplace, onRemove }: TimesFieldProp
   return (
     <Field
       label="Times each day"
-      hint={hasTimes ? 'Tap a time to change or remove it.' : 'Add none if it is taken as needed.'}
+      hint={
+        hasTimes ? 'Tap a time to change or remove it.' : 'Leave empty if you take it as needed.'
+      }
     >
       {hasTimes && <TimeGrid times={times} onSelect={setEditedTime} />}
       {times.length < COUNT_LIMITS.scheduledTimes ? (

@@ -1,6 +1,6 @@
 import { usePlatform } from '../../contexts/PlatformContext';
 import type { Round } from '../../domain/adherence/rounds';
-import { formatPendingDoses, formatRoundTitle } from '../../domain/reminders/content';
+import { formatDose, formatRoundTitle } from '../../domain/reminders/content';
 import type { Instant } from '../../domain/time/calendar';
 import { formatEventTime } from '../../domain/time/eventTime';
 import { useToday } from '../../hooks/useNow';
@@ -25,7 +25,11 @@ export function LateTakenSheet({ round, onLog, onClose }: LateTakenSheetProps) {
     <Sheet title="When did you take it?" onClose={onClose}>
       <Card>
         <AppText variant="label">{formatRoundTitle(round.time)}</AppText>
-        <AppText tone="muted">{formatPendingDoses(round)}</AppText>
+        {round.pendingDoses.map((dose) => (
+          <AppText key={dose.medication.id} tone="muted">
+            {formatDose(dose)}
+          </AppText>
+        ))}
       </Card>
       {isRoundPast && <ActionButton label={`At ${roundTime}`} onPress={() => onLog(round.at)} />}
       <ActionButton label="Just now" onPress={() => onLog(clock.now())} />

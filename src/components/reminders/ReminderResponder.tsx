@@ -74,6 +74,7 @@ export function ReminderResponder({ onOpen }: ReminderResponderProps) {
   return (
     lateRound && (
       <LateTakenSheet
+        key={lateRound.at}
         round={lateRound}
         onLog={(takenAt) => logTaken(lateRound, takenAt)}
         onClose={() => setLateRound(null)}

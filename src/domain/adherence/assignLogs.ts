@@ -1,7 +1,7 @@
 // Each function takes the occurrences and logs of one medication, ascending by time.
 
 import type { DoseLog } from '../records/events';
-import { toEpochMinute } from '../time/calendar';
+import { toEpochMinute, type DayKey } from '../time/calendar';
 import { matchMinutes } from './matchMinutes';
 import type { DoseOccurrence } from './scheduledDoses';
 
@@ -23,6 +23,16 @@ export function matchLogsByTime(
   return logByOccurrence;
 }
 
+function groupByDay(occurrences: readonly DoseOccurrence[]) {
+  const occurrencesByDay = new Map<DayKey | null, DoseOccurrence[]>();
+  for (const occurrence of occurrences) {
+    const group = occurrencesByDay.get(occurrence.day);
+    if (group) group.push(occurrence);
+    else occurrencesByDay.set(occurrence.day, [occurrence]);
+  }
+  return occurrencesByDay;
+}
+
 /**
  * Finds the log that settles each occurrence. A log that names an occurrence settles only that
  * one, however early or late it is; other logs are matched by time. Taken logs have priority.
@@ -31,14 +41,16 @@ export function findSettlingLogs(
   occurrences: readonly DoseOccurrence[],
   logs: readonly DoseLog[],
 ): LogByOccurrence {
-  const occurrenceByKey = new Map(occurrences.map((item) => [`${item.day} ${item.time}`, item]));
+  const occurrencesByDay = groupByDay(occurrences);
   const settlingLogs: LogByOccurrence = new Map();
 
   for (const status of ['taken', 'skipped']) {
     const unnamedLogs: DoseLog[] = [];
     for (const log of logs) {
       if (log.status !== status) continue;
-      const occurrence = occurrenceByKey.get(`${log.scheduledDay} ${log.scheduledTime}`);
+      const occurrence = occurrencesByDay
+        .get(log.scheduledDay)
+        ?.find(({ time }) => time === log.scheduledTime);
       if (!occurrence) unnamedLogs.push(log);
       else if (!settlingLogs.has(occurrence)) settlingLogs.set(occurrence, log);
     }

@@ -1,19 +1,11 @@
 import { listPeriodMedications, selectDoseLogs } from '../medications/periodMedications';
 import type { DiaryEvents, DoseLog } from '../records/events';
 import type { Medication } from '../records/medication';
-import {
-  addDays,
-  countDays,
-  toDayKey,
-  toEpochDay,
-  type DayRange,
-  type Instant,
-  type TimeZone,
-} from '../time/calendar';
+import { addDays, type DayRange, type Instant, type TimeZone } from '../time/calendar';
 import { findSettlingLogs, matchLogsByTime } from './assignLogs';
 import {
+  listCalendarDays,
   listDoseOccurrences,
-  type CalendarDay,
   type DoseOccurrence,
   type ScheduledDose,
 } from './scheduledDoses';
@@ -39,14 +31,6 @@ export interface DoseMatches {
 /** Extends `range` by a day at each end, because a log can match a dose across midnight. */
 export function getMatchingRange(range: DayRange): DayRange {
   return { from: addDays(range.from, -1), to: addDays(range.to, 1) };
-}
-
-function listCalendarDays(range: DayRange): CalendarDay[] {
-  const firstDay = toEpochDay(range.from);
-  return Array.from({ length: countDays(range) }, (_value, index) => ({
-    epochDay: firstDay + index,
-    day: toDayKey(firstDay + index),
-  }));
 }
 
 function attachLogs(

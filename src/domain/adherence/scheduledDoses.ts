@@ -2,11 +2,14 @@ import { listRegimenDoses } from '../medications/regimen';
 import type { DoseLog } from '../records/events';
 import type { Medication, ScheduleRevision } from '../records/medication';
 import {
+  countDays,
   getEpochDay,
+  toDayKey,
   toEpochDay,
   toMinuteOfDay,
   type ClockTime,
   type DayKey,
+  type DayRange,
   type Instant,
 } from '../time/calendar';
 import type { ScheduleResolver } from './scheduleResolver';
@@ -38,6 +41,14 @@ export interface ScheduledDose extends DoseOccurrence {
 export interface CalendarDay {
   epochDay: number;
   day: DayKey;
+}
+
+export function listCalendarDays(range: DayRange): CalendarDay[] {
+  const firstDay = toEpochDay(range.from);
+  return Array.from({ length: countDays(range) }, (_value, index) => ({
+    epochDay: firstDay + index,
+    day: toDayKey(firstDay + index),
+  }));
 }
 
 /** Selects the days on which `revision` can apply, with a margin for any UTC offset. */

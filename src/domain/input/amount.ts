@@ -12,8 +12,8 @@ const AMBIGUOUS_COMMA_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
 function normalizeAmountText(text: string): string {
   return (
     text
-      // NFKC expands "½" to "1⁄2", so "1½" would become "11⁄2" without this space.
-      .replace(/[¼-¾⅐-⅞]/g, ' $&')
+      // NFKC turns fractions and superscripts into digits: without this space, "1½" is "11⁄2".
+      .replace(/[¼-¾⅐-⅞¹²³⁰⁴-⁹]/g, ' $&')
       .normalize('NFKC')
       .replace(/\p{Cf}/gu, '')
       .replace(/[⁄∕]/g, '/')

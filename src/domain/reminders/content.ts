@@ -1,4 +1,5 @@
 import type { Round } from '../adherence/rounds';
+import type { ScheduledDose } from '../adherence/scheduledDoses';
 import { formatDoseAmount, formatMedicationName } from '../labels';
 import type { ClockTime } from '../time/calendar';
 import type { ReminderRequest, ReminderTrigger } from './request';
@@ -10,17 +11,16 @@ export function formatRoundTitle(time: ClockTime): string {
   return `Your ${time} medication`;
 }
 
-/** Formats one line per pending dose: "Levodopa 100 mg, 1½ tablets". */
-export function formatPendingDoses(round: Round): string {
-  return round.pendingDoses
-    .map(({ medication: { name, strength, form }, amount }) =>
-      [formatMedicationName(name, strength), formatDoseAmount(amount, form)].join(', '),
-    )
-    .join('\n');
+/** Formats a dose as "Levodopa 100 mg, 1½ tablets". */
+export function formatDose({
+  medication: { name, strength, form },
+  amount,
+}: ScheduledDose): string {
+  return `${formatMedicationName(name, strength)}, ${formatDoseAmount(amount, form)}`;
 }
 
 export function formatRoundBody(round: Round, showsNames: boolean): string {
-  return showsNames ? formatPendingDoses(round) : PRIVATE_BODY;
+  return showsNames ? round.pendingDoses.map(formatDose).join('\n') : PRIVATE_BODY;
 }
 
 export function createRoundRequest(

@@ -1,9 +1,9 @@
 import type { Round } from '../adherence/rounds';
+import { listCalendarDays, type CalendarDay } from '../adherence/scheduledDoses';
 import {
   addDays,
   getLocalDay,
   resolveLocalTime,
-  toDayKey,
   toEpochDay,
   toMinuteOfDay,
   type ClockTime,
@@ -39,17 +39,24 @@ export function getPlanRange(today: DayKey): DayRange {
   return { from: addDays(today, -1), to: addDays(today, PLAN_DAY_COUNT - 1) };
 }
 
-function listSlots(time: ClockTime, { rounds, now, zone, showsNames }: PlanInput): ReminderSlot[] {
-  const firstDay = toEpochDay(getLocalDay(now, zone));
+function listSlots(
+  time: ClockTime,
+  days: readonly CalendarDay[],
+  input: PlanInput,
+): ReminderSlot[] {
+  const { rounds, now, zone, showsNames } = input;
+  const minuteOfDay = toMinuteOfDay(time);
   const pendingRounds = rounds.filter(
     (round) => round.time === time && round.pendingDoses.length > 0,
   );
-  return Array.from({ length: PLAN_DAY_COUNT }, (_value, dayIndex) => {
-    const day = toDayKey(firstDay + dayIndex);
-    const round = pendingRounds.find((candidate) => candidate.day === day);
-    const at = round?.at ?? resolveLocalTime(firstDay + dayIndex, toMinuteOfDay(time), zone);
-    return { dayIndex, day, at, body: round ? formatRoundBody(round, showsNames) : null };
-  }).filter((slot) => slot.at > now);
+  return days
+    .map(({ epochDay, day }, dayIndex) => {
+      const round = pendingRounds.find((candidate) => candidate.day === day);
+      const at = round?.at ?? resolveLocalTime(epochDay, minuteOfDay, zone);
+      const body = round ? formatRoundBody(round, showsNames) : null;
+      return { epochDay, day, dayIndex, at, body };
+    })
+    .filter((slot) => slot.at > now);
 }
 
 /** Lists coverages from best to worst: a surplus reminder does less harm than an absent one. */
@@ -91,9 +98,11 @@ function listRenewalRequests(
 
 /** Plans one reminder per pending round, with the best coverage that `maxRequestCount` allows. */
 export function planReminders(input: PlanInput): ReminderRequest[] {
+  const today = getLocalDay(input.now, input.zone);
+  const days = listCalendarDays({ ...getPlanRange(today), from: today });
   const times = [...new Set(input.rounds.map((round) => round.time))];
   const series = times
-    .map((time) => ({ time, slots: listSlots(time, input) }))
+    .map((time) => ({ time, slots: listSlots(time, days, input) }))
     .sort((first, second) => (first.slots[0]?.at ?? 0) - (second.slots[0]?.at ?? 0));
 
   let plan: ReminderRequest[] = [];

@@ -1,14 +1,14 @@
-import { toEpochDay, type ClockTime, type DayKey, type Instant } from '../time/calendar';
+import type { CalendarDay } from '../adherence/scheduledDoses';
+import type { ClockTime, Instant } from '../time/calendar';
 import { createRoundRequest, PRIVATE_BODY } from './content';
 import type { ReminderRequest } from './request';
 
 export const DAYS_PER_WEEK = 7;
 
 /** An upcoming occurrence of one clock time. */
-export interface ReminderSlot {
+export interface ReminderSlot extends CalendarDay {
   /** Days from today. */
   dayIndex: number;
-  day: DayKey;
   at: Instant;
   /** `null` when no reminder may fire: the round is logged, or nothing is scheduled that day. */
   body: string | null;
@@ -22,8 +22,8 @@ export interface PlanCoverage {
 }
 
 /** Returns 1 (Sunday) to 7 (Saturday). Epoch day 0 was a Thursday. */
-function getWeekday(day: DayKey): number {
-  return ((toEpochDay(day) + 4) % DAYS_PER_WEEK) + 1;
+function getWeekday(epochDay: number): number {
+  return ((epochDay + 4) % DAYS_PER_WEEK) + 1;
 }
 
 /** Returns the body of one repeating request for `slots`, or `null` if they differ too soon. */
@@ -58,14 +58,14 @@ export function selectTriggers(
     return [createRoundRequest(`daily/${time}`, time, dailyBody, { type: 'daily', time })];
   }
 
-  return slots.slice(0, DAYS_PER_WEEK).flatMap(({ day }, firstIndex) => {
+  return slots.slice(0, DAYS_PER_WEEK).flatMap(({ epochDay }, firstIndex) => {
     const weekdaySlots = slots.filter((_slot, index) => index % DAYS_PER_WEEK === firstIndex);
     const weeklyBody = findRepeatingBody(weekdaySlots, exactDayCount);
     if (weeklyBody === null) {
       const coveredSlots = weekdaySlots.filter((slot) => slot.dayIndex < coveredDayCount);
       return createDatedRequests(time, coveredSlots);
     }
-    const trigger = { type: 'weekly', weekday: getWeekday(day), time } as const;
+    const trigger = { type: 'weekly', weekday: getWeekday(epochDay), time } as const;
     return createRoundRequest(`weekly/${trigger.weekday}/${time}`, time, weeklyBody, trigger);
   });
 }

@@ -102,7 +102,11 @@ function createReminderService({ userId, repository }: Account, platform: Remind
     store.setState(({ preferences }) => ({ isOfferVisible: preferences?.hasChosen === false }));
   }
 
-  const snoozeRound = (snooze: Snooze) => runOperation(() => reconcile([snooze]));
+  /** Resolves to `false` if reminders were turned off after this one was delivered. */
+  async function snoozeRound(snooze: Snooze) {
+    const isReconciled = await runOperation(() => reconcile([snooze]));
+    return isReconciled && store.getState().preferences?.isEnabled === true;
+  }
 
   const sendTestReminder = () =>
     runOperation(() =>
