@@ -1,0 +1,161 @@
+import { Picker } from '@react-native-picker/picker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { factory } from '../support/createTestPlatform';
+import { pressControl, renderApp } from '../support/renderApp';
+
+const levodopa = factory.buildMedication({ scheduledTimes: ['08:00', '12:00'] });
+
+async function renderMedications(options?) {
+  const app = await renderApp(options);
+  await pressControl('Health', 'tab');
+  await pressControl(/^Medications/);
+  return app;
+}
+
+describe('the medication form', () => {
+  async function renderEditForm(medication = levodopa) {
+    const app = await renderMedications({ records: [medication] });
+    await pressControl(/^Levodopa/);
+    return app;
+  }
+
+  test('offers reminders after the first schedule is saved', async () => {
+    await renderMedications();
+    await pressControl('Add medication');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Rasagiline');
+    await pressControl('Add a time');
+    await pressControl('Done');
+    await pressControl('Save');
+
+    expect(await screen.findByText('Would you like reminders?')).toBeOnTheScreen();
+  });
+
+  test('saves the form chosen in the picker', async () => {
+    await renderEditForm(factory.buildMedication());
+    if (Platform.OS === 'ios') await pressControl('Form: Tablet');
+    fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'patch');
+    if (Platform.OS === 'ios') await pressControl('Done');
+    await pressControl('Save');
+
+    expect(await screen.findByText('1 patch, no set times')).toBeOnTheScreen();
+  });
+
+  test('keeps an amount with its time when another time is removed', async () => {
+    await renderEditForm();
+    await pressControl('Amount differs by time', 'switch');
+    await pressControl('Amount at 12:00: more');
+    await pressControl('Change 08:00');
+    await pressControl('Remove this time');
+
+    expect(screen.getByLabelText('Amount at 12:00')).toHaveDisplayValue('1.5');
+  });
+
+  test('shows the error of an amount at one time', async () => {
+    await renderEditForm();
+    await pressControl('Amount differs by time', 'switch');
+    fireEvent.changeText(screen.getByLabelText('Amount at 12:00'), '0');
+    await pressControl('Save');
+
+    expect(await screen.findByText('The amount must be more than 0.')).toBeOnTheScreen();
+  });
+
+  test('refuses a time that is already in the list', async () => {
+    await renderEditForm(factory.buildMedication({ scheduledTimes: ['08:00', '09:00'] }));
+    await pressControl('Change 08:00');
+    await pressControl('Time: 1 hour later');
+    await pressControl('Done');
+
+    expect(screen.getByText(/09:00 is already in the list/)).toBeOnTheScreen();
+  });
+
+  test('saves an end date', async () => {
+    await renderEditForm(factory.buildMedication());
+    await pressControl('End date: No end date');
+    await pressControl('End date: 1 day later');
+    await pressControl('Done');
+    await pressControl('Save');
+
+    expect(await screen.findByText('Until 5 May 2026')).toBeOnTheScreen();
+  });
+
+  test('Start again also saves pending edits', async () => {
+    await renderEditForm(factory.buildMedication({ endDate: '2026-02-01' }));
+    await pressControl('Usual amount: more');
+    await pressControl('Start again');
+    await pressControl('Yes, start again');
+
+    expect(await screen.findByText('1½ tablets, no set times')).toBeOnTheScreen();
+  });
+});
+
+describe('the Reminders screen', () => {
+  async function enableReminders(permission: string, exactAlarms: string) {
+    const getStatus = jest.fn().mockResolvedValue({ permission, exactAlarms });
+    const app = await renderMedications({
+      records: [levodopa],
+      platform: { notifications: { getStatus } },
+    });
+    await pressControl(/^Reminders/);
+    await pressControl(/^Dose reminders/, 'switch');
+    return app.platform;
+  }
+
+  test('links to the app settings when permission is denied', async () => {
+    const { system } = await enableReminders('denied', 'granted');
+    await pressControl('Open phone settings');
+    expect(system.openAppSettings).toHaveBeenCalled();
+  });
+
+  test('links to the exact-alarm setting when it is denied', async () => {
+    const { notifications } = await enableReminders('granted', 'denied');
+    await pressControl('Allow exact times');
+    expect(notifications.openExactAlarmSettings).toHaveBeenCalled();
+  });
+
+  test('schedules a test reminder without actions', async () => {
+    const { notifications } = await enableReminders('granted', 'granted');
+    await pressControl('Send a test reminder');
+    expect(notifications.schedule).toHaveBeenCalledWith(
+      expect.objectContaining({ title: 'Test reminder', roundTime: null }),
+    );
+  });
+});
+
+describe('a response to the 08:00 reminder', () => {
+  const deliveredAt = Date.parse('2026-05-04T08:00+01:00');
+  const takenResponse = { action: 'taken', roundTime: '08:00', deliveredAt } as const;
+
+  function launchByTaken(now: string, responseCount = 1) {
+    return renderApp({
+      now,
+      records: [levodopa],
+      beforeLaunch: ({ controls }) =>
+        Array(responseCount).fill(takenResponse).forEach(controls.respondToReminder),
+    });
+  }
+
+  test('Taken delivered twice logs the round once', async () => {
+    const { platform } = await launchByTaken('2026-05-04T08:02', 2);
+    await screen.findByRole('button', { name: 'Undo' });
+    expect(platform.feedback.announce.mock.calls).toEqual([['Levodopa logged at 08:02']]);
+  });
+
+  test('Taken hours later logs the time that the user chooses', async () => {
+    await launchByTaken('2026-05-04T11:45');
+    await pressControl('At 08:00');
+    expect(await screen.findByText('Levodopa logged at 08:00')).toBeOnTheScreen();
+  });
+
+  test('Taken a day later is refused', async () => {
+    await launchByTaken('2026-05-05T08:02');
+    expect(await screen.findByText(/out of date/)).toBeOnTheScreen();
+  });
+
+  test('a tap on the reminder opens Home', async () => {
+    const { controls } = await renderMedications({ records: [levodopa] });
+    await act(async () => controls.respondToReminder({ ...takenResponse, action: 'open' }));
+    expect(await screen.findByRole('button', { name: /^Took dose/ })).toBeOnTheScreen();
+  });
+});
