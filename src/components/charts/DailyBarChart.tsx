@@ -28,13 +28,14 @@ interface DailyBarChartProps {
 }
 
 /**
- * Returns the index at the middle of each of `labelCount` equal parts. The library's own choice
- * can label the last bar, where the edge of the chart clips the text.
+ * Returns evenly spaced indexes, centred in the period. The library's own choice can
+ * label the last bar, where the edge of the chart clips the text.
  */
-function listLabelIndexes(dayCount: number, labelCount: number): number[] {
-  return Array.from({ length: labelCount }, (_value, index) =>
-    Math.floor(((index + 0.5) * dayCount) / labelCount),
-  );
+function listLabelIndexes(dayCount: number, maxLabelCount: number): number[] {
+  const interval = Math.ceil(dayCount / maxLabelCount);
+  const labelCount = Math.round(dayCount / interval);
+  const firstIndex = Math.floor((dayCount - 1 - (labelCount - 1) * interval) / 2);
+  return Array.from({ length: labelCount }, (_value, index) => firstIndex + index * interval);
 }
 
 export function DailyBarChart({ days, changeDays }: DailyBarChartProps) {

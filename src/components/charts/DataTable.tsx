@@ -7,8 +7,8 @@ import type { TextTable } from '../../domain/summary/tables';
 import { AppText } from '../common/AppText';
 import { useChartMetrics } from './useChartMetrics';
 
-/** An upper estimate of a character's mean width. */
-const CHARACTER_WIDTH_EM = 0.6;
+/** Estimated widths in em. `margin` allows for a capital and for wide letters. */
+const WIDTHS_EM = { letter: 0.48, other: 0.6, margin: 0.4 };
 
 interface DataTableProps {
   table: TextTable;
@@ -19,12 +19,16 @@ interface RowProps {
   cells: readonly string[];
 }
 
+function estimateWordEm(word: string): number {
+  const { letter, other, margin } = WIDTHS_EM;
+  const otherCount = word.replace(/[a-z()]/g, '').length;
+  return (word.length - otherCount) * letter + otherCount * other + margin;
+}
+
 /** Estimates the width that each column needs so that no word breaks. */
 function estimateColumnWidths({ columns, rows }: TextTable, textScale: number): number[] {
   const measureLongestWord = (text: string, variant: 'caption' | 'body') =>
-    Math.max(...text.split(' ').map((word) => word.length + 0.5)) *
-    getFontSize(variant, textScale) *
-    CHARACTER_WIDTH_EM;
+    Math.max(...text.split(' ').map(estimateWordEm)) * getFontSize(variant, textScale);
   return columns.map((column, index) =>
     Math.max(
       measureLongestWord(column, 'caption'),
@@ -120,7 +124,7 @@ const styles = StyleSheet.create({
   pair: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: SPACE.md,
   },

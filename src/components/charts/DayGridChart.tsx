@@ -26,11 +26,12 @@ export function DayGridChart({ days, changeDays }: DayGridChartProps) {
     fontSize,
     plotLeft: isCompact ? edgeInset : fontSize * DATE_COLUMN_WIDTH_EM,
     plotRight: width - (isCompact ? edgeInset : fontSize * TOTAL_COLUMN_WIDTH_EM),
-    trackHeight: fontSize * 1.8,
+    trackHeight: fontSize * 2.1,
     rowGap: 4,
     symbolRadius,
     dayStyle: isCompact ? 'weekday' : 'short',
     hasLabelsAbove: isCompact,
+    hasDoseLane: true,
   });
   return (
     <>

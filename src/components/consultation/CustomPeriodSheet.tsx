@@ -1,12 +1,14 @@
 import { useState } from 'react';
 
 import { usePlatform } from '../../contexts/PlatformContext';
+import { useTheme } from '../../contexts/ThemeContext';
 import { parseCustomRange } from '../../domain/summary/period';
 import type { DayKey, DayRange } from '../../domain/time/calendar';
 import { formatDay } from '../../domain/time/format';
 import { ActionButton } from '../common/ActionButton';
 import { ChoiceGroup } from '../common/ChoiceGroup';
 import { DateField } from '../common/DateField';
+import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 
 const FIELD_LABELS = { from: 'First day', to: 'Last day' };
@@ -26,6 +28,7 @@ export function CustomPeriodSheet({
   onClose,
 }: CustomPeriodSheetProps) {
   const { feedback } = usePlatform();
+  const { isCompact } = useTheme();
   const [range, setRange] = useState(initialRange);
   const [fieldName, setFieldName] = useState<keyof DayRange>('from');
   const [error, setError] = useState<string>();
@@ -44,6 +47,8 @@ export function CustomPeriodSheet({
 
   return (
     <Sheet title="Choose a period" onClose={onClose}>
+      {/* A sheet grows upward, so an error at its top moves no control, unless it scrolls. */}
+      {error !== undefined && !isCompact && <Notice kind="error" text={error} />}
       <ChoiceGroup
         label="Day to change"
         isLabelHidden
@@ -58,7 +63,7 @@ export function CustomPeriodSheet({
       <DateField
         label={FIELD_LABELS[fieldName]}
         value={range[fieldName]}
-        error={error}
+        error={isCompact ? error : undefined}
         onChange={changeDay}
       />
       <ActionButton variant="primary" label="Show this period" onPress={submitRange} />

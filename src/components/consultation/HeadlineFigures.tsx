@@ -24,7 +24,7 @@ export function LoggingFigures({ summary }: SectionProps) {
   return (
     <Card>
       <FigureRow figures={listLoggingFigures(summary)} />
-      <Caption text={`${describeOtherDoses(summary)} ${describeUnstatedDays(summary)}`} />
+      <Caption text={`${describeOtherDoses(summary)}\n${describeUnstatedDays(summary)}`} />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useTheme } from '../../contexts/ThemeContext';
 import {
   resolvePeriod,
   type PeriodPreset,
@@ -18,6 +19,12 @@ const PERIOD_OPTIONS: { value: PeriodPreset | 'custom'; label: string }[] = [
   { value: 'custom', label: 'Custom' },
 ];
 
+/** Two-line labels let all four options share one row. */
+const TWO_LINE_OPTIONS = PERIOD_OPTIONS.map(({ value, label }) => ({
+  value,
+  label: label.replace(' ', '\n'),
+}));
+
 interface PeriodSelectorProps {
   selection: PeriodSelection;
   today: DayKey;
@@ -25,6 +32,7 @@ interface PeriodSelectorProps {
 }
 
 export function PeriodSelector({ selection, today, onChange }: PeriodSelectorProps) {
+  const { isCompact } = useTheme();
   const [isChoosingRange, setIsChoosingRange] = useState(false);
   const { base, stepCount } = selection;
   const range = resolvePeriod(selection, today);
@@ -39,7 +47,7 @@ export function PeriodSelector({ selection, today, onChange }: PeriodSelectorPro
       <ChoiceGroup
         label="Period"
         isLabelHidden
-        options={PERIOD_OPTIONS}
+        options={isCompact ? PERIOD_OPTIONS : TWO_LINE_OPTIONS}
         value={typeof base === 'string' ? base : 'custom'}
         onChange={(value) => (value === 'custom' ? setIsChoosingRange(true) : selectBase(value))}
       />

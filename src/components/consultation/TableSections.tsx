@@ -1,4 +1,4 @@
-import { describeOtherSymptoms } from '../../domain/summary/descriptions';
+import { describeSymptoms } from '../../domain/summary/descriptions';
 import {
   buildAdherenceTable,
   buildComparisonTable,
@@ -15,15 +15,16 @@ import { CollapsibleCard } from './CollapsibleCard';
 import type { InteractiveSectionProps, SectionProps } from './sectionProps';
 
 export function SymptomsSection({ summary }: SectionProps) {
-  const otherSymptoms = describeOtherSymptoms(summary);
   return (
     <Card title={SECTION_TITLES.symptoms}>
       {summary.symptoms.length === 0 ? (
         <AppText tone="muted">{SUMMARY_TEXT.noSymptoms}</AppText>
       ) : (
-        <DataTable table={buildSymptomTable(summary)} />
+        <>
+          <DataTable table={buildSymptomTable(summary)} />
+          <Caption text={describeSymptoms(summary)} />
+        </>
       )}
-      {otherSymptoms !== null && <Caption text={otherSymptoms} />}
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import type { MedicationChange } from './medicationChanges';
 import type { Summary } from './summary';
 import { SECTION_TITLES } from './wording';
 
+const SEVERITY_NOTE = 'Severity is from 1 to 5.';
 const MAX_LISTED_OTHER_TEXTS = 5;
 
 const STATUS_CHANGE_LABELS = {
@@ -26,7 +27,7 @@ export function describeUnstatedDays({ days }: Summary): string {
 
 export function describeOtherDoses({ adherence }: Summary): string {
   const { unscheduledCount, skippedCount } = adherence.total;
-  return `Counted separately: ${formatCount(unscheduledCount, 'unscheduled dose')}, ${skippedCount} skipped.`;
+  return `Unscheduled doses: ${unscheduledCount}. Skipped: ${skippedCount}.`;
 }
 
 export function describeTimingMedications({ timingSelection }: Summary): string {
@@ -38,12 +39,12 @@ export function describeTimingMedications({ timingSelection }: Summary): string 
   return `Counts ${names.join(', ')}.`;
 }
 
-export function describeOtherSymptoms({ symptoms }: Summary): string | null {
+export function describeSymptoms({ symptoms }: Summary): string {
   const texts = symptoms.flatMap(({ otherTexts }) => otherTexts);
-  if (texts.length === 0) return null;
+  if (texts.length === 0) return SEVERITY_NOTE;
   const remainingCount = texts.length - MAX_LISTED_OTHER_TEXTS;
   const suffix = remainingCount > 0 ? `; and ${remainingCount} more` : '';
-  return `Other: ${texts.slice(0, MAX_LISTED_OTHER_TEXTS).join('; ')}${suffix}`;
+  return `${SEVERITY_NOTE} Other: ${texts.slice(0, MAX_LISTED_OTHER_TEXTS).join('; ')}${suffix}`;
 }
 
 /** Joins consecutive changes of the same status into one sentence: "Started A, B." */

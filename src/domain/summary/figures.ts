@@ -66,7 +66,7 @@ export function listLoggingFigures({ adherence, offAverage, days }: Summary): Fi
       basis:
         scheduledCount === 0
           ? 'no scheduled doses'
-          : `${matchedCount} of ${scheduledCount} scheduled`,
+          : `${matchedCount} of ${formatCount(scheduledCount, 'dose')}`,
     },
     {
       id: 'days-logged',

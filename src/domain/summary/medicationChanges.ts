@@ -48,11 +48,10 @@ function listDifferences(before: Regimen, after: Regimen): string[] {
   return differences;
 }
 
-/** Moving an expired end date to the future restarts a medication, as Resume does. */
-function isRestart(previous: ScheduleRevision, revision: ScheduleRevision): boolean {
-  if (revision.kind !== 'changed') return revision.kind === 'resumed';
-  const day = getRevisionDay(revision);
-  return (previous.endDate ?? day) < day && (revision.endDate ?? day) >= day;
+/** True for a medication that was stopped before its start date. */
+function wasNeverStarted({ scheduleHistory, endDate }: Medication): boolean {
+  if (endDate === null) return false;
+  return scheduleHistory.every(({ kind, startDate }) => kind === 'stopped' || startDate > endDate);
 }
 
 function listChanges({ name, startDate, scheduleHistory }: Medication): MedicationChange[] {
@@ -61,28 +60,27 @@ function listChanges({ name, startDate, scheduleHistory }: Medication): Medicati
     changes.push({ day, name, kind, differences });
   }
 
-  // The start date defaults to the day of entry, so that date may not be the start of treatment.
-  const entryDay = scheduleHistory[0] && getRevisionDay(scheduleHistory[0]);
-  addChange(startDate, startDate === entryDay ? 'added' : 'started');
-  scheduleHistory.forEach((revision, index) => {
-    const previous = scheduleHistory[index - 1];
-    const next = scheduleHistory[index + 1];
+  let previous: ScheduleRevision | undefined;
+  for (const [index, revision] of scheduleHistory.entries()) {
     const day = getRevisionDay(revision);
     if (revision.kind === 'stopped') {
-      if (previous?.kind !== 'stopped') addChange(day, 'stopped');
-      return;
+      addChange(day, 'stopped');
+      continue;
     }
-    if (previous && isRestart(previous, revision)) addChange(day, 'restarted');
-    const differences = previous ? listDifferences(previous, revision) : [];
-    if (differences.length > 0) addChange(day, 'changed', differences);
-    if (revision.endDate !== null && (!next || isRestart(revision, next))) {
-      addChange(revision.endDate, 'stopped');
-    }
-  });
+    // The start date defaults to the day of entry, so that day may not be the start of treatment.
+    if (revision.kind === 'entered') addChange(startDate, startDate === day ? 'added' : 'started');
+    if (revision.kind === 'resumed') addChange(day, 'restarted');
 
-  const lastChange = changes.at(-1);
-  const wasNeverStarted = lastChange?.kind === 'stopped' && lastChange.day < startDate;
-  return wasNeverStarted ? [] : changes.filter(({ day }) => day >= startDate);
+    const differences =
+      previous && previous.startDate <= day ? listDifferences(previous, revision) : [];
+    if (differences.length > 0) addChange(day, 'changed', differences);
+
+    const next = scheduleHistory[index + 1];
+    const isEndDateFinal = !next || next.kind === 'resumed';
+    if (revision.endDate !== null && isEndDateFinal) addChange(revision.endDate, 'stopped');
+    previous = revision;
+  }
+  return changes;
 }
 
 /** Lists the changes dated within `range`, in ascending order. */
@@ -91,6 +89,7 @@ export function listMedicationChanges(
   range: DayRange,
 ): MedicationChange[] {
   return medications
+    .filter((medication) => !wasNeverStarted(medication))
     .flatMap(listChanges)
     .filter(({ day }) => day >= range.from && day <= range.to)
     .sort((first, second) => Date.parse(first.day) - Date.parse(second.day));

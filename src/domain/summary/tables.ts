@@ -59,7 +59,7 @@ export function buildAdherenceTable({ adherence }: Summary): TextTable {
 
 export function buildSymptomTable({ symptoms }: Summary): TextTable {
   return {
-    columns: ['Symptom', 'Count', 'Mean severity (1–5)'],
+    columns: ['Symptom', 'Count', 'Mean severity'],
     rows: symptoms.map(({ type, count, meanSeverity }) => [
       SYMPTOM_LABELS[type],
       String(count),

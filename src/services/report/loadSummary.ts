@@ -4,13 +4,19 @@ import type { DayRange } from '../../domain/time/calendar';
 import type { CommandContext } from '../commands/command';
 import { loadEvents } from '../loadEvents';
 
-/** Reads the summary's months in one storage call. Rejects if the read fails. */
+/** Summarises a fully restored diary, with one storage call. Rejects if the read fails. */
 export async function loadSummary(
   { repository, clock }: Pick<CommandContext, 'repository' | 'clock'>,
   range: DayRange,
-  isIncomplete = false,
 ): Promise<Summary> {
   const events = await loadEvents(repository, listSummaryMonths(range));
   const diary = repository.store.getState();
-  return buildSummary({ ...diary, events, isIncomplete, range, now: clock.now(), zone: clock });
+  return buildSummary({
+    ...diary,
+    events,
+    isIncomplete: false,
+    range,
+    now: clock.now(),
+    zone: clock,
+  });
 }

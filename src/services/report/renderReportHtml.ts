@@ -44,7 +44,11 @@ function renderPage(summary: Summary, content: SafeHtml, isContinuation: boolean
 }
 
 function renderOverviewCharts(summary: Summary, days: readonly SummaryDay[], layout: ReportLayout) {
-  if (!hasRecords(summary)) return html`<section class="empty">${SUMMARY_TEXT.noRecords}</section>`;
+  if (!hasRecords(summary)) {
+    return (
+      !summary.isIncomplete && html`<section class="empty">${SUMMARY_TEXT.noRecords}</section>`
+    );
+  }
   const hasMoreDays = summary.days.length > days.length;
   return html`
     ${renderDayGrid(summary, days, layout.trackHeight)}

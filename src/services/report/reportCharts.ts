@@ -51,6 +51,7 @@ export function renderDayGrid(
     symbolRadius: Math.min(MAX_SYMBOL_RADIUS, trackHeight * 0.17),
     dayStyle: 'weekday',
     hasLabelsAbove: false,
+    hasDoseLane: false,
   });
   const legend = buildDayGridLegend(days, changeDays);
   return html`<section>

@@ -3,7 +3,7 @@
 import { formatMedicationName } from '../../domain/labels';
 import {
   describeChangesByDay,
-  describeOtherSymptoms,
+  describeSymptoms,
   describeTimingMedications,
 } from '../../domain/summary/descriptions';
 import type { Summary } from '../../domain/summary/summary';
@@ -13,8 +13,8 @@ import { listMedicationRows } from './reportMedications';
 export const ROW_COUNTS = { firstPage: 14, secondPage: 35, laterPage: 44 };
 
 /** `lineCount` is the variable text that fits beside charts of these heights, in CSS pixels. */
-export const REGULAR_SIZES = { lineCount: 11, trackHeight: 16, typicalDayHeight: 76 };
-const DENSE_SIZES = { lineCount: 24, trackHeight: 12.5, typicalDayHeight: 56 };
+export const REGULAR_SIZES = { lineCount: 12, trackHeight: 16, typicalDayHeight: 76 };
+const DENSE_SIZES = { lineCount: 25, trackHeight: 12.5, typicalDayHeight: 56 };
 const MAX_SIZES = { trackHeight: 26, typicalDayHeight: 140 };
 const LINE_HEIGHT = 11;
 /** The share of unused height that the grid takes. The typical day takes the rest. */
@@ -39,7 +39,7 @@ function countVariableLines(summary: Summary): number {
   const fullWidthTexts = [
     ...summary.questions.map(({ text }) => text),
     ...describeChangesByDay(summary).map(({ text }) => text),
-    describeOtherSymptoms(summary) ?? '',
+    describeSymptoms(summary),
   ];
   const lineCounts = [
     ...fullWidthTexts.map((text) => countLines(text, LINE_LENGTHS.page)),

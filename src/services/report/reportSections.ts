@@ -2,7 +2,7 @@ import clsx from 'clsx';
 
 import {
   describeOtherDoses,
-  describeOtherSymptoms,
+  describeSymptoms,
   describeTimingMedications,
   describeUnstatedDays,
 } from '../../domain/summary/descriptions';
@@ -54,7 +54,7 @@ export function renderSymptoms(summary: Summary): SafeHtml {
   }
   const hasFewTypes = summary.symptoms.length <= MAX_FIXED_WIDTH_COLUMNS;
   return html`<section class="${clsx('symptoms', { few: hasFewTypes })}">
-    ${renderHeading(SECTION_TITLES.symptoms, describeOtherSymptoms(summary) ?? '')}
+    ${renderHeading(SECTION_TITLES.symptoms, describeSymptoms(summary))}
     ${renderTable(transposeTable(buildSymptomTable(summary)))}
   </section>`;
 }

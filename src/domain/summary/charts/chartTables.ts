@@ -49,7 +49,7 @@ export function buildDayGridTable(
     rows: days.map((day) => [
       formatDayHeader(day.day, changeDays),
       formatDayOffTime(day),
-      day.offSpans.map(formatSpan).join(', '),
+      day.offSpans.map(formatSpan).join('\n'),
       formatTimes(day.ongoingSpans.map(({ startMinute }) => startMinute)),
       formatTimes(day.markMinutes.dose),
       formatTimes(day.markMinutes.skippedDose),

@@ -16,9 +16,11 @@ export interface DayGridLayout extends TimeAxisLayout {
   dayStyle: 'short' | 'weekday';
   /** Puts each date and total above its track, for large text. */
   hasLabelsAbove: boolean;
+  /** Puts doses below the off bands, where a narrow plot would let them cover short bands. */
+  hasDoseLane: boolean;
 }
 
-/** Doses are drawn over the off bands; the other symbols have a lane of their own above. */
+/** From top to bottom: symptoms and skipped doses, off bands, taken doses. */
 function drawTrack(day: SummaryDay, top: number, layout: DayGridLayout): Shape[] {
   const { plotLeft, plotRight, trackHeight, symbolRadius } = layout;
   const track = { x: plotLeft, y: top, width: plotRight - plotLeft, height: trackHeight };
@@ -26,7 +28,7 @@ function drawTrack(day: SummaryDay, top: number, layout: DayGridLayout): Shape[]
 
   const laneHeight = symbolRadius * 2.4;
   const bandTop = top + laneHeight;
-  const bandHeight = trackHeight - laneHeight;
+  const bandHeight = trackHeight - laneHeight * (layout.hasDoseLane ? 2 : 1);
 
   function drawBand(layer: 'off' | 'ongoing', { startMinute, endMinute }: MinuteSpan) {
     const x = getMinuteX(layout, startMinute);
@@ -45,7 +47,7 @@ function drawTrack(day: SummaryDay, top: number, layout: DayGridLayout): Shape[]
     ...drawHourLines(layout, top, top + trackHeight),
     ...day.offSpans.map((span) => drawBand('off', span)),
     ...day.ongoingSpans.map((span) => drawBand('ongoing', span)),
-    ...drawMarks('dose', bandTop + bandHeight / 2),
+    ...drawMarks('dose', top + trackHeight - laneHeight / 2),
     ...drawMarks('skippedDose', top + laneHeight / 2),
     ...drawMarks('dyskinesia', top + laneHeight / 2),
     ...drawMarks('fall', top + laneHeight / 2),

@@ -33,12 +33,15 @@ export function buildDailyBarsLegend(
   days: readonly SummaryDay[],
   changeDays: ReadonlySet<DayKey>,
 ): LegendEntry[] {
-  return [
-    createOffEntry(),
-    createSymbolEntry('noOff', 'Logged, 0:00 off'),
-    { label: SUMMARY_TEXT.notRecorded, shapes: [drawLine('notRecorded', [8, 1], [8, 16])] },
-    ...listChangeEntries(days, changeDays),
-  ];
+  const entries = [createOffEntry()];
+  if (days.some(({ status, offMinutes }) => status !== 'not-recorded' && offMinutes === 0)) {
+    entries.push(createSymbolEntry('noOff', 'Logged, 0:00 off'));
+  }
+  if (days.some(({ status }) => status === 'not-recorded')) {
+    const shapes = [drawLine('notRecorded', [8, 1], [8, 16])];
+    entries.push({ label: SUMMARY_TEXT.notRecorded, shapes });
+  }
+  return [...entries, ...listChangeEntries(days, changeDays)];
 }
 
 export function buildDayGridLegend(

@@ -5,7 +5,7 @@ import type { Label, Shape } from './drawing';
 import { drawLine } from './shapes';
 
 const HOUR_STEPS = [1, 2, 3, 6];
-const MIN_LABEL_SPACING_EM = 1.7;
+const MIN_LABEL_SPACING_EM = 1.9;
 
 export interface TimeAxisLayout {
   width: number;
