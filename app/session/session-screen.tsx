@@ -1,6 +1,7 @@
 import { ErasingView } from '../../src/components/session/ErasingView';
 import { ProblemView } from '../../src/components/session/ProblemView';
 import { Welcome } from '../../src/components/session/Welcome';
+import { PrivacyView } from '../../src/components/settings/PrivacyView';
 import { AccountProvider } from '../../src/contexts/AccountContext';
 import { useSession } from '../../src/contexts/SessionContext';
 import { useSessionState } from '../../src/hooks/useSessionState';
@@ -15,7 +16,7 @@ export function SessionScreen() {
       // The native splash screen is still visible.
       return null;
     case 'signed-out':
-      return <Welcome reason={phase.reason} />;
+      return <Welcome reason={phase.reason} privacyContent={<PrivacyView />} />;
     case 'signed-in':
       return (
         <AccountProvider key={phase.account.userId} account={phase.account}>

@@ -42,6 +42,14 @@ describe('Welcome', () => {
     expect(queryTabs()).toEqual([]);
   });
 
+  test('offers the privacy page before sign-in', async () => {
+    await renderApp({ signedIn: false });
+
+    await pressControl('Privacy');
+
+    expect(screen.getByText('What Daytide keeps')).toBeOnTheScreen();
+  });
+
   test('Retry repeats the mode that failed', async () => {
     const { platform } = await renderApp({ signedIn: false });
     platform.auth.signIn.mockResolvedValue({ status: 'unreachable' });
@@ -129,14 +137,17 @@ describe('the lock', () => {
     expect(screen.getByText('Daytide is locked')).toBeOnTheScreen();
   });
 
-  test('a sign-in as a different account asks before switching', async () => {
-    const { controls } = await renderLockedApp();
+  test('declining a switch to a different account discards its tokens', async () => {
+    const { platform, controls } = await renderLockedApp();
     controls.setHostedIdentity({ userId: 'user-2', accountId: 'PQRS', displayName: 'Sam Lee' });
 
     await pressControl('Sign in again');
     await pressControl('Sign in');
 
     expect(screen.getByText('This is a different account')).toBeOnTheScreen();
+    await pressControl('Cancel');
+
+    expect(platform.auth.signOut).toHaveBeenCalled();
     expect(queryTabs()).toEqual([]);
   });
 });
@@ -161,6 +172,18 @@ test('an account deleted elsewhere is cleared only after confirmation', async ()
   await pressControl('Yes, clear it');
 
   await waitFor(() => expect(platform.storage.values.size).toBe(0));
+});
+
+test('the explanation of a deleted account does not cover a requested card', async () => {
+  const { controls, relaunchApp } = await renderApp({
+    records,
+    beforeLaunch: ({ server }) => server.deleteAccount(TEST_USER_ID),
+  });
+  await screen.findByText('Account deleted');
+
+  await relaunchApp(controls.openEmergencyShortcut);
+
+  expect(await screen.findByText(ALLERGY)).toBeOnTheScreen();
 });
 
 describe('failures', () => {

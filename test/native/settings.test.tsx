@@ -99,14 +99,25 @@ describe('signing out', () => {
     expect(await screen.findByRole('button', { name: 'Create account' })).toBeOnTheScreen();
   });
 
-  test('warns with the count of pending items', async () => {
+  test('warns with the count of pending records', async () => {
     const { server } = await renderSettings();
     server.setReachable(false);
     await pressControl('Dark', 'radio');
 
     await pressControl('Sign out');
 
-    expect(screen.getByText('1 item is not backed up')).toBeOnTheScreen();
+    expect(screen.getByText('1 record is not backed up')).toBeOnTheScreen();
+  });
+
+  test('never claims a backup for an account that was deleted elsewhere', async () => {
+    const { server } = await renderSettings();
+    server.deleteAccount(TEST_USER_ID);
+    await pressControl('Dark', 'radio');
+    await screen.findByText(/This account was deleted/, { includeHiddenElements: true });
+
+    await pressControl('Sign out');
+
+    expect(screen.getByText(/its backup were deleted/)).toBeOnTheScreen();
   });
 
   test('offers Retry when the phone could not be cleared', async () => {

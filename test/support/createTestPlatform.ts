@@ -99,6 +99,7 @@ export function createTestPlatform({ now = '2026-05-04T10:00', zone = 'Europe/Lo
     },
     system: {
       getRegion: jest.fn().mockReturnValue('GB'),
+      getAppVersion: jest.fn().mockReturnValue('1.0.0'),
       openAppSettings: createAsyncMock(),
       keepScreenAwake: jest.fn(() => jest.fn()),
       hideSplashScreen: jest.fn(),

@@ -34,8 +34,9 @@ export async function renderApp(options: RenderAppOptions = {}) {
     await act(async () => undefined);
   }
 
-  async function relaunchApp() {
+  async function relaunchApp(whileClosed?: () => unknown) {
     await screen.unmountAsync();
+    await whileClosed?.();
     await launchApp();
   }
 

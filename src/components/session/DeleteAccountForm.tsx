@@ -4,6 +4,7 @@ import { Keyboard, type TextInput } from 'react-native';
 
 import { usePlatform } from '../../contexts/PlatformContext';
 import { useSession } from '../../contexts/SessionContext';
+import { useToaster } from '../../contexts/ToastContext';
 import {
   DELETE_CONFIRMATION_WORD,
   isDeleteConfirmation,
@@ -21,6 +22,7 @@ const CONFIRMATION_ERROR = `Please type the word ${DELETE_CONFIRMATION_WORD}.`;
 export function DeleteAccountForm() {
   const session = useSession();
   const navigation = useNavigation();
+  const toaster = useToaster();
   const { feedback } = usePlatform();
   const [confirmation, setConfirmation] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -40,7 +42,9 @@ export function DeleteAccountForm() {
     setIsDeleting(true);
     const outcome = await deleteAccount(session);
     setIsDeleting(false);
-    if (outcome !== 'deleted') setFailure(outcome);
+    if (outcome === 'deleted') return;
+    if (navigation.isFocused()) setFailure(outcome);
+    else toaster.showError('Deleting your account did not finish. You can retry in Settings.');
   }
 
   const footer = (

@@ -17,7 +17,7 @@ export function EmergencyCardButton() {
   return (
     <ActionButton
       variant="danger"
-      icon="medical"
+      icon="id-card-outline"
       label="Emergency card"
       onPress={openCard}
       style={styles.button}

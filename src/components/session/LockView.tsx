@@ -8,13 +8,12 @@ import { canShowCard } from '../../services/session/cardRequest';
 import { unlockDiary, type UnlockOutcome } from '../../services/session/quickUnlock';
 import { requestSignIn } from '../../services/session/signIn';
 import { ActionButton } from '../common/ActionButton';
-import { Notice } from '../common/Notice';
 import { EmergencyCardButton } from './EmergencyCardButton';
 import { SessionMessage } from './SessionMessage';
 import { SessionPage } from './SessionPage';
 
 const FAILURE_MESSAGES: Partial<Record<UnlockOutcome, string>> = {
-  failed: 'That did not unlock Daytide. Try once more, or sign in again.',
+  failed: 'Try once more, or sign in again.',
   unavailable: 'Your phone’s screen lock is not available. Sign in again to open your diary.',
 };
 
@@ -45,10 +44,10 @@ export function LockView() {
   const hasCardButton = useSessionState(canShowCard);
   const isCardRequested = useSessionState((state) => state.isCardRequested);
   const { promptUnlock, failureMessage } = useUnlockPrompt();
+  const cardHint = isCardRequested ? 'Unlock to open the emergency card.' : undefined;
 
   const actions = (
     <>
-      {failureMessage !== undefined && <Notice kind="error" text={failureMessage} />}
       {hasCardButton && <EmergencyCardButton />}
       <ActionButton
         variant="primary"
@@ -63,8 +62,8 @@ export function LockView() {
   return (
     <SessionPage actions={actions}>
       <SessionMessage
-        title="Daytide is locked"
-        text={isCardRequested ? 'The emergency card opens as soon as you unlock.' : undefined}
+        title={failureMessage === undefined ? 'Daytide is locked' : 'Daytide did not unlock'}
+        text={failureMessage ?? cardHint}
       />
     </SessionPage>
   );

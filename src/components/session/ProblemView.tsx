@@ -13,7 +13,7 @@ const PROBLEMS = {
   'newer-format': {
     icon: 'arrow-up-circle-outline',
     title: 'Please update Daytide',
-    text: 'The diary on this phone was saved by a newer version, and has been left as it is. Update Daytide from your app store to open it.',
+    text: 'The diary on this phone was saved by a newer version, and has been left as it is. To open it, update Daytide in your app store.',
   },
   'erase-failed': {
     icon: 'log-out-outline',

@@ -40,7 +40,12 @@ export function SessionMessage({ icon, title, text }: SessionMessageProps) {
 }
 
 const styles = StyleSheet.create({
-  message: { alignItems: 'center', gap: SPACE.md },
+  message: {
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingBottom: SPACE.md,
+    paddingHorizontal: SPACE.sm,
+  },
   emblem: { marginVertical: SPACE.md },
   badge: {
     width: EMBLEM_SIZE,

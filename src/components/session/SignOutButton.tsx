@@ -7,7 +7,6 @@ import { useSyncState } from '../../hooks/useSyncState';
 import { signOut } from '../../services/session/signOut';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
-import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Sheet } from '../common/Sheet';
 
 function SignOutSheet({ onClose }: { onClose: () => void }) {
@@ -20,20 +19,22 @@ function SignOutSheet({ onClose }: { onClose: () => void }) {
     navigation.navigate('Backup');
   }
 
+  // A backup can finish while the sheet is open, so both versions put sign-out last.
   if (pendingCount === 0) {
     return (
-      <ConfirmSheet
-        title="Sign out?"
-        message="Everything is backed up. Your diary and emergency card leave this phone until you sign in again, and reminders are turned off."
-        confirmLabel="Yes, sign out"
-        onConfirm={() => signOut(session)}
-        onCancel={onClose}
-      />
+      <Sheet title="Sign out?" onClose={onClose}>
+        <AppText>
+          Everything is backed up. Your diary and emergency card leave this phone until you sign in
+          again, and reminders are turned off.
+        </AppText>
+        <ActionButton variant="primary" label="Stay signed in" onPress={onClose} />
+        <ActionButton label="Yes, sign out" onPress={() => signOut(session)} />
+      </Sheet>
     );
   }
   return (
     <Sheet
-      title={`${formatCount(pendingCount, 'item is', 'items are')} not backed up`}
+      title={`${formatCount(pendingCount, 'record is', 'records are')} not backed up`}
       onClose={onClose}
     >
       <AppText>
@@ -46,10 +47,19 @@ function SignOutSheet({ onClose }: { onClose: () => void }) {
 }
 
 export function SignOutButton() {
+  const navigation = useNavigation();
+  const isAccountDeleted = useSyncState((state) => state.blocker === 'account-deleted');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function askForConfirmation() {
+    // A deleted account has no backup, whatever its pending count.
+    if (isAccountDeleted) navigation.navigate('AccountDeleted');
+    else setIsSheetOpen(true);
+  }
+
   return (
     <>
-      <ActionButton icon="log-out-outline" label="Sign out" onPress={() => setIsSheetOpen(true)} />
+      <ActionButton icon="log-out-outline" label="Sign out" onPress={askForConfirmation} />
       {isSheetOpen && <SignOutSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );

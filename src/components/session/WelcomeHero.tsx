@@ -50,15 +50,15 @@ export function WelcomeHero() {
   return (
     <View style={styles.hero}>
       <LinearGradient colors={[DARK_NAVY, LIGHT_NAVY]} style={StyleSheet.absoluteFill} />
-      <View style={styles.heading}>
+      {!isCompact && <Sunrise />}
+      <View style={[styles.heading, !isCompact && styles.aboveSun]}>
         <AppText variant="display" role="heading" color={PALETTES.dark.gold}>
           Daytide
         </AppText>
-        <AppText color={PALETTES.dark.text} maxScale={1.5} centered>
+        <AppText color={PALETTES.dark.text} maxScale={1.3} centered style={styles.tagline}>
           Your diary and emergency card for life with Parkinson’s
         </AppText>
       </View>
-      {!isCompact && <Sunrise />}
     </View>
   );
 }
@@ -72,5 +72,7 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     padding: SPACE.xl,
   },
-  sunrise: { width: '100%', aspectRatio: 360 / 232 },
+  aboveSun: { marginBottom: '46%' },
+  tagline: { maxWidth: 270 },
+  sunrise: { position: 'absolute', bottom: 0, width: '100%', aspectRatio: 360 / 232 },
 });

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { useSession } from '../../contexts/SessionContext';
 import {
-  declineAccountSwitch,
   signIn,
   switchAccount,
   type SignInFailure,
   type SignInOutcome,
 } from '../../services/session/signIn';
+import { discardTokens } from '../../services/session/signOut';
 import type { AccountIdentity, SignInMode } from '../../types/auth';
 
 const FAILURE_MESSAGES: Record<SignInFailure, string> = {
@@ -41,7 +41,7 @@ export function useSignIn() {
   }
 
   async function declineSwitch() {
-    await declineAccountSwitch(session);
+    await discardTokens(session);
     setOutcome(null);
   }
 

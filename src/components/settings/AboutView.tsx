@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { version } from '../../../package.json';
 import { SPACE } from '../../constants/layout';
+import { usePlatform } from '../../contexts/PlatformContext';
 import { MEDICAL_NOTICE } from '../../domain/labels';
 import { AppText } from '../common/AppText';
 import { BrandMark } from '../common/BrandMark';
@@ -11,6 +11,7 @@ import { ListRow } from '../common/ListRow';
 
 export function AboutView() {
   const navigation = useNavigation();
+  const { system } = usePlatform();
   return (
     <>
       <View style={styles.brand}>
@@ -18,9 +19,9 @@ export function AboutView() {
         <AppText variant="title" style={styles.name}>
           Daytide
         </AppText>
-        <AppText tone="muted">Version {version}</AppText>
+        <AppText tone="muted">Version {system.getAppVersion()}</AppText>
       </View>
-      <Card title="Not a medical device">
+      <Card title="A diary, not advice">
         <AppText>{MEDICAL_NOTICE}</AppText>
         <AppText>In an emergency, call your local emergency number.</AppText>
       </Card>

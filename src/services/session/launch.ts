@@ -6,12 +6,13 @@ import { openDiary, reportReadFailure } from './openDiary';
 import { lockDiary } from './quickUnlock';
 import { getSignedInPhase } from './session';
 import { readLaunchState, type StoredSession } from './sessionStorage';
-import { eraseSession } from './signOut';
+import { discardTokens, eraseSession } from './signOut';
 
 async function applyStoredSession(session: Session, stored: StoredSession): Promise<void> {
   switch (stored.status) {
     case 'no-session':
     case 'damaged-session':
+      void discardTokens(session);
       return session.store.setState({ phase: { status: 'signed-out', reason: stored.status } });
     case 'newer-format':
       return session.store.setState({ phase: { status: 'newer-format' } });
@@ -57,11 +58,11 @@ export function startSession(session: Session): Unsubscribe {
     lockIfExpired();
     requestCard(session);
   });
-  void loadSession(session);
+  const loadPromise = loadSession(session);
 
   return () => {
     unsubscribeLifecycle();
     unsubscribeShortcut();
-    void getSignedInPhase(session)?.account.close();
+    void loadPromise.then(() => getSignedInPhase(session)?.account.close());
   };
 }

@@ -10,7 +10,7 @@ export type SignInFailure = 'cancelled' | 'unreachable' | 'refused' | 'storage-f
 
 export type SignInOutcome =
   | { status: 'signed-in' }
-  /** Another account is open. Follow with `switchAccount` or `declineAccountSwitch`. */
+  /** Another account is open. Follow with `switchAccount` or `discardTokens`. */
   | { status: 'different-account'; identity: AccountIdentity }
   | { status: 'failed'; failure: SignInFailure };
 
@@ -45,13 +45,6 @@ export async function switchAccount(
   session.store.setState({ isUnlockOfferPending, isCardRequested: false });
   await openDiary(session, record, { isLocked: false });
   return { status: 'signed-in' };
-}
-
-/** Removes the other account's tokens. Sync never uses them, even if the removal fails. */
-export function declineAccountSwitch({ platform }: Session): Promise<void> {
-  return platform.auth
-    .signOut()
-    .catch((error: unknown) => console.warn('Token removal failed:', error));
 }
 
 async function resumeAccount(session: Session, record: SessionRecord): Promise<void> {

@@ -5,6 +5,13 @@ import { closeReminders } from '../reminders/reminderService';
 import { getSignedInPhase } from './session';
 import { removeSessionRecord, writeSessionRecord } from './sessionStorage';
 
+/** Removes tokens that match no session record. Sync never uses them, so a failure is harmless. */
+export function discardTokens({ platform }: Session): Promise<void> {
+  return platform.auth
+    .signOut()
+    .catch((error: unknown) => console.warn('Token removal failed:', error));
+}
+
 /** Resolves once `account` can no longer write to storage or schedule a reminder. */
 export async function closeAccount(account: Account): Promise<void> {
   await Promise.all([closeReminders(account), account.close()]);

@@ -24,11 +24,12 @@ describe('launch', () => {
     expect(getMany).toHaveBeenCalledTimes(1);
   });
 
-  test('tokens that survived a reinstall sign nobody in', async () => {
+  test('tokens that survived a reinstall are discarded', async () => {
     const device = createTestPlatform();
     device.controls.setTokenUserId(TEST_USER_ID);
 
     expect(getPhase(await launchSession(device)).status).toBe('signed-out');
+    expect(device.platform.auth.signOut).toHaveBeenCalled();
   });
 
   test('opens the diary while every network request hangs', async () => {
@@ -86,10 +87,13 @@ describe('launch', () => {
     },
   );
 
-  test('a session record from a newer release leaves storage untouched', async () => {
+  test.each([
+    [SESSION_KEY, '{"version":2}'],
+    [`diary/${TEST_USER_ID}/format`, '999'],
+  ])('a newer format in %s leaves storage untouched', async (key, value) => {
     const device = await createSignedInDevice();
     const { values } = device.platform.storage;
-    values.set(SESSION_KEY, '{"version":2}');
+    values.set(key, value);
     const valuesBefore = new Map(values);
 
     const session = await launchSession(device);
