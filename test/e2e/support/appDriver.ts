@@ -49,7 +49,7 @@ export async function createTestAccount(): Promise<TestAccount> {
 
 /** Operates the app as a person with a steady hand would. */
 export function createAppDriver(page: Page) {
-  let lastTap = { x: -Infinity, y: -Infinity, time: 0 };
+  let lastTap = { x: -Infinity, y: -Infinity, time: 0, name: '' };
 
   async function launch({ now = DEFAULT_NOW, device, path = '/', storage }: LaunchOptions = {}) {
     const entries = {
@@ -111,10 +111,15 @@ export function createAppDriver(page: Page) {
       lastTap.x < box.x + box.width + REPEAT_RADIUS &&
       lastTap.y > box.y - REPEAT_RADIUS &&
       lastTap.y < box.y + box.height + REPEAT_RADIUS;
-    if (isNearLastTap)
+    if (isNearLastTap || String(target) === lastTap.name)
       await page.waitForTimeout(Math.max(0, lastTap.time + REPEAT_WINDOW_MS - Date.now()));
     await control.tap();
-    lastTap = { x: box.x + box.width / 2, y: box.y + box.height / 2, time: Date.now() };
+    lastTap = {
+      x: box.x + box.width / 2,
+      y: box.y + box.height / 2,
+      time: Date.now(),
+      name: String(target),
+    };
   }
 
   function updateDevice(changes: Partial<DeviceState>) {
