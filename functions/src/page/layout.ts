@@ -7,6 +7,12 @@ import { BASE_POLICY, createResponse, type HttpResponse } from '../http';
 import type { AuthorizationRequest } from '../signIn/authorizationRequest';
 
 const STYLESHEET_HASH = createHash('sha256').update(STYLESHEET).digest('base64');
+const BRAND_MARK_PATH = [
+  'M0 0V52C34 72 62 34 100 50V0Z',
+  'M0 58C34 78 62 40 100 56V67C62 51 34 89 0 69Z',
+  'M0 75C34 95 62 57 100 73V81C62 65 34 103 0 83Z',
+  'M0 89C34 109 62 71 100 87V100H0Z',
+].join('');
 
 interface Page {
   status: number;
@@ -41,7 +47,7 @@ export function renderPage({ status, title, content, request }: Page): HttpRespo
     <style>${STYLESHEET}</style>
   </head>
   <body>
-    <header>Daytide</header>
+    <header><svg viewBox="0 0 100 100" aria-hidden="true"><path d="${BRAND_MARK_PATH}"/></svg>Daytide</header>
     <main><h1>${escapeHtml(title)}</h1>${content}</main>
   </body>
 </html>`;

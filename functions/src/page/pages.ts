@@ -33,7 +33,7 @@ export function renderIdentifyPage(
   const { title, fields, alternative } = IDENTIFY_PAGES[request.mode];
   const inputs = fields.map((name) => renderField(name, form)).join('');
   const content = `
-    <p class="hint">There is no password. We will e-mail you a code.</p>
+    <p class="hint">We will e-mail you a code.</p>
     ${renderNotice(form.notice)}
     ${renderForm(request, 'identify', `${inputs}<button class="button primary">Send code</button>`)}
     <p class="hint alternatives">${alternative.hint}</p>
@@ -42,7 +42,8 @@ export function renderIdentifyPage(
 }
 
 function renderDestination({ kind, identifier }: Applicant): string {
-  const name = `<strong>${escapeHtml(identifier)}</strong>`;
+  // <wbr> lets a long address wrap at its punctuation.
+  const name = `<strong>${escapeHtml(identifier).replace(/[.@]/g, '<wbr>$&')}</strong>`;
   if (kind === 'new-account') return `We have sent a code to ${name}.`;
   return `If there is an account for ${name}, we have e-mailed it a code.`;
 }

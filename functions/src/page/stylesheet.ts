@@ -21,19 +21,21 @@ body {
   background: var(--page); color: var(--text);
   font: 1.125rem/1.4 Atkinson, system-ui, sans-serif; overflow-wrap: anywhere;
 }
-header { padding: 8px 0 16px; color: var(--gold); font-size: 1.25rem; font-weight: 700; }
+header { display: flex; align-items: center; gap: 12px; padding: 8px 0 24px; font-weight: 700; }
+header svg { width: 36px; height: 36px; border-radius: 50%; fill: #D4A843; }
 main, form { display: flex; flex-direction: column; gap: 16px; }
 h1 { font-size: min(2rem, 15vw); line-height: 1.15; }
 .hint { color: var(--muted); }
 .hint strong { color: var(--text); }
 .field { display: flex; flex-direction: column; gap: 8px; }
-label { font-weight: 700; }
+label { font-weight: 700; text-wrap: balance; }
 input, .button {
   width: 100%; min-height: 64px; padding: 12px 16px;
   border: 2px solid var(--outline); border-radius: 12px;
   background: var(--card); color: inherit; font: inherit; font-size: 1.25rem;
 }
-#code { font-size: min(2.25rem, 13vw); font-weight: 700; letter-spacing: 0.08em; text-align: center; }
+input[aria-invalid] { border-color: var(--gold); }
+#code { font-size: min(2.25rem, 11.5vw); font-weight: 700; letter-spacing: 0.08em; text-align: center; }
 .button {
   display: flex; align-items: center; justify-content: center;
   font-weight: 700; text-align: center; text-decoration: none; cursor: pointer;
@@ -43,7 +45,7 @@ input, .button {
 .button:active { opacity: 0.7; }
 :focus-visible { outline: 3px solid var(--gold); outline-offset: 2px; }
 .notice {
-  padding: 12px 16px; border: 2px solid var(--gold); border-radius: 12px;
+  padding: 8px 12px; border-left: 6px solid var(--gold);
   background: var(--gold-tint); font-weight: 700;
 }
 .alternatives { margin-top: 16px; padding-top: 24px; border-top: 1px solid var(--divider); }

@@ -11,7 +11,7 @@ import {
 } from '../http';
 import { logFailure } from '../logFailure';
 import { serveFont } from '../page/fonts';
-import { renderErrorPage, renderIdentifyPage } from '../page/pages';
+import { renderErrorPage } from '../page/pages';
 import type { SignInServices } from '../services';
 
 const MAX_BODY_BYTES = 8192;
@@ -27,7 +27,7 @@ async function routePageRequest(
   const request = parseAuthorizationRequest(http.query, services.allowedRedirectUris);
   if (!request) return renderErrorPage('invalid-link');
   if (http.method === 'GET') {
-    return http.query.restart ? renderIdentifyPage(request) : showCurrentStep(services, request);
+    return showCurrentStep(services, request, { isRestart: http.query.restart === 'true' });
   }
 
   const values = parseForm(http);

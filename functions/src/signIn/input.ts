@@ -6,7 +6,7 @@ import type { Applicant } from '../collections';
 
 const MAX_NAME_LENGTH = 80;
 const MAX_EMAIL_LENGTH = 254;
-const EMAIL_MESSAGE = 'Enter one e-mail address, like name@example.com.';
+const EMAIL_MESSAGE = 'Enter one e-mail address, in full.';
 
 /** Converts full-width characters, and removes the invisible ones that pasting can add. */
 function normaliseText(text: string): string {

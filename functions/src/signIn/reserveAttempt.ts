@@ -38,7 +38,11 @@ export function reserveAttempt(
 
   return firestore.runTransaction(async (transaction): Promise<Reservation> => {
     const previous = (await transaction.get(attemptRef)).data();
-    if (previous && isDuplicate(previous, attempt)) return { status: 'duplicate' };
+    if (previous && isDuplicate(previous, attempt)) {
+      // The repeated form may carry a corrected name.
+      transaction.update(attemptRef, { applicant: attempt.applicant });
+      return { status: 'duplicate' };
+    }
 
     const address = (await transaction.get(addressRef)).data();
     const caller = (await transaction.get(callerRef)).data();

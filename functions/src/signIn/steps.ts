@@ -28,20 +28,25 @@ interface Submission {
 const ATTEMPT_ENDED = { status: 400, notice: 'That code no longer works. Ask for a new one.' };
 
 function toFormValues(applicant: Applicant): FormValues {
-  return applicant.kind === 'new-account'
-    ? { name: applicant.displayName, email: applicant.identifier }
-    : { identifier: applicant.identifier };
+  const { identifier } = applicant;
+  return {
+    identifier,
+    email: applicant.kind === 'account-id' ? '' : identifier,
+    name: applicant.kind === 'new-account' ? applicant.displayName : '',
+  };
 }
 
 /** Resumes at the code field while a code is pending, for a user whose tab was closed. */
 export async function showCurrentStep(
   services: SignInServices,
   request: AuthorizationRequest,
+  { isRestart }: { isRestart: boolean },
 ): Promise<HttpResponse> {
   const attempt = await readAttempt(services.firestore, request);
-  return attempt && !isCodeExpired(attempt, services.getTime())
-    ? renderCodePage(request, attempt.applicant)
-    : renderIdentifyPage(request);
+  if (!attempt) return renderIdentifyPage(request);
+  return isRestart || isCodeExpired(attempt, services.getTime())
+    ? renderIdentifyPage(request, { values: toFormValues(attempt.applicant) })
+    : renderCodePage(request, attempt.applicant);
 }
 
 export async function submitApplicant(

@@ -12,6 +12,13 @@ import type { AuthGateway, SignInMode, SignInResult } from '../../types/auth';
 const REQUEST_TIMEOUT_MS = 20_000;
 const AUTH_NETWORK_ERROR_CODES = ['auth/network-request-failed', 'auth/timeout'];
 
+const BROWSER_OPTIONS = {
+  // Otherwise Android closes the tab when the user switches to the mail app.
+  showInRecents: true,
+  // The page uses no cookies, and an ephemeral session skips iOS's consent alert.
+  preferEphemeralSession: true,
+};
+
 const tokenResponseSchema = z.object({
   customToken: z.string(),
   identity: z.object({ userId: z.string(), accountId: z.string(), displayName: z.string() }),
@@ -67,8 +74,7 @@ export function createAuthGateway(
     if (!health?.ok) return { status: 'unreachable' };
 
     const request = await loadAuthRequest(secrets, mode, redirectUri);
-    // Without showInRecents, Android closes the tab when the user switches to the mail app.
-    const result = await request.promptAsync({ authorizationEndpoint }, { showInRecents: true });
+    const result = await request.promptAsync({ authorizationEndpoint }, BROWSER_OPTIONS);
     if (result.type === 'error') return { status: 'refused' };
     if (result.type !== 'success') return { status: 'cancelled' };
     if (!result.params.code || !request.codeVerifier) return { status: 'refused' };

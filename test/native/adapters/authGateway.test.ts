@@ -60,6 +60,7 @@ function getPageQuery(callIndex) {
 }
 
 beforeEach(() => {
+  jest.useFakeTimers();
   endpoints = {
     health: createEndpoint(null),
     token: createEndpoint({ customToken: 'test-custom-token', identity: IDENTITY }),
@@ -143,7 +144,6 @@ describe('signIn', () => {
     });
 
     test('never responds', async () => {
-      jest.useFakeTimers();
       endpoints[name].mockReturnValue(new Promise(() => {}));
       const result = gateway.signIn('sign-in');
       await jest.advanceTimersByTimeAsync(20_000);
@@ -188,7 +188,7 @@ describe('after a relaunch with stored tokens', () => {
 
     await gateway.signOut();
     resolveLookup(response);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(storedSecrets.size).toBe(0);
   });
