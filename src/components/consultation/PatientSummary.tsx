@@ -10,10 +10,19 @@ import { ReportSheet } from './ReportSheet';
 import type { SectionProps } from './sectionProps';
 import { SummarySections } from './SummarySections';
 
+function ReportButton({ summary }: SectionProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ActionButton label="Print or share" onPress={() => setIsOpen(true)} />
+      {isOpen && <ReportSheet summary={summary} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
 /** Memoised, because its parent re-renders on every write while the tab is mounted. */
 export const PatientSummary = memo(function PatientSummary({ summary }: SectionProps) {
   const navigation = useNavigation();
-  const [isReportOpen, setIsReportOpen] = useState(false);
   const { range } = summary;
   const emptyState = (
     <EmptyState
@@ -34,7 +43,7 @@ export const PatientSummary = memo(function PatientSummary({ summary }: SectionP
           label="Show to doctor"
           onPress={() => navigation.navigate('DoctorView', { range })}
         />
-        <ActionButton label="Print or share" onPress={() => setIsReportOpen(true)} />
+        <ReportButton summary={summary} />
       </Columns>
       <SummarySections
         key={`${range.from} ${range.to}`}
@@ -42,7 +51,6 @@ export const PatientSummary = memo(function PatientSummary({ summary }: SectionP
         isDoctorView={false}
         emptyState={emptyState}
       />
-      {isReportOpen && <ReportSheet summary={summary} onClose={() => setIsReportOpen(false)} />}
     </>
   );
 });

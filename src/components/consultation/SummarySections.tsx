@@ -24,8 +24,8 @@ function RecordSections(props: InteractiveSectionProps) {
   return (
     <>
       <LoggingFigures summary={summary} />
-      <DailyBarsSection summary={summary} />
       <Deferred>
+        <DailyBarsSection summary={summary} />
         <DayGridSection summary={summary} />
         <TypicalDaySection summary={summary} />
         <SymptomsSection summary={summary} />

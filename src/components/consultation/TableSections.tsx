@@ -41,11 +41,16 @@ export function AdherenceSection({ summary, isDoctorView }: InteractiveSectionPr
   );
 }
 
+/** A component of its own, so that a collapsed card does not compute the previous period. */
+function ComparisonTable({ summary }: SectionProps) {
+  return <DataTable table={transposeTable(buildComparisonTable(summary))} />;
+}
+
 export function ComparisonSection({ summary, isDoctorView }: InteractiveSectionProps) {
   return (
     <CollapsibleCard title={SECTION_TITLES.comparison} isAlwaysExpanded={isDoctorView}>
-      <Caption text={formatDayRange(summary.previous.range)} />
-      <DataTable table={transposeTable(buildComparisonTable(summary))} />
+      <Caption text={formatDayRange(summary.previousRange)} />
+      <ComparisonTable summary={summary} />
     </CollapsibleCard>
   );
 }

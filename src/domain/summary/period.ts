@@ -28,7 +28,7 @@ export interface PeriodSelection {
 
 function shiftDay(day: DayKey, { amount, unit }: PeriodLength, stepCount: number): DayKey {
   return moment
-    .utc(day)
+    .utc(Date.parse(day))
     .add(amount * stepCount, unit)
     .format('YYYY-MM-DD');
 }

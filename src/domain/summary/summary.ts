@@ -71,7 +71,9 @@ export interface Summary extends PeriodFigures {
   medicationChanges: MedicationChange[];
   /** The days of `medicationChanges`, ascending. */
   changeDays: ReadonlySet<DayKey>;
-  previous: PeriodFigures;
+  previousRange: DayRange;
+  /** Computed on demand: it doubles the dose matching, and the screen shows it collapsed. */
+  computePreviousFigures: () => PeriodFigures;
   questions: readonly DoctorQuestion[];
 }
 
@@ -91,6 +93,7 @@ export function buildSummary(input: SummaryInput): Summary {
   }
 
   const figures = computeFigures(range);
+  const previousRange = shiftRange(range, -1);
   const days = listSummaryDays(events, offTime, range, now);
   const doseLogs = selectDoseLogs(events.doseLogs, range);
   const periodMedications = listPeriodMedications(medications, doseLogs, range);
@@ -118,7 +121,8 @@ export function buildSummary(input: SummaryInput): Summary {
     currentMedications: listActiveMedications(medications, now, zone),
     medicationChanges,
     changeDays: new Set(medicationChanges.map(({ day }) => day)),
-    previous: computeFigures(shiftRange(range, -1)),
+    previousRange,
+    computePreviousFigures: () => computeFigures(previousRange),
     questions: input.doctorQuestions,
   };
 }

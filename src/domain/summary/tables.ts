@@ -102,7 +102,7 @@ export function buildComparisonTable(summary: Summary): TextTable {
     ],
     rows: [
       ['This', ...formatPeriodFigures(summary)],
-      ['Previous', ...formatPeriodFigures(summary.previous)],
+      ['Previous', ...formatPeriodFigures(summary.computePreviousFigures())],
     ],
   };
 }

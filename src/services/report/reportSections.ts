@@ -74,7 +74,7 @@ export function renderDoseTiming(summary: Summary): SafeHtml {
 
 export function renderComparison(summary: Summary): SafeHtml {
   return html`<section>
-    ${renderHeading(SECTION_TITLES.comparison, formatDayRange(summary.previous.range))}
+    ${renderHeading(SECTION_TITLES.comparison, formatDayRange(summary.previousRange))}
     ${renderTable(buildComparisonTable(summary))}
   </section>`;
 }

@@ -50,7 +50,8 @@ export function drawSymbol(layer: SymbolName, [x, y]: Point, radius: number): Sh
     return { layer, path: polylines.map((line) => formatPolyline(line.map(scalePoint))).join('') };
   }
   const circleRadius = radius * CIRCLE_SCALE;
-  const left = formatPoint([x - circleRadius, y]);
-  const arc = `A${formatPoint([circleRadius, circleRadius])} 0 0 0 `;
-  return { layer, path: `M${left}${arc}${formatPoint([x + circleRadius, y])}${arc}${left}Z` };
+  const arc = `a${formatPoint([circleRadius, circleRadius])} 0 0 0 `;
+  const diameter = formatPoint([2 * circleRadius, 0]);
+  const start = formatPoint([x - circleRadius, y]);
+  return { layer, path: `M${start}${arc}${diameter}${arc}-${diameter}Z` };
 }
