@@ -153,6 +153,29 @@ describe('a response to the 08:00 reminder', () => {
     expect(await screen.findByText(/out of date/)).toBeOnTheScreen();
   });
 
+  test('Taken that arrives just before the app locks is handled after the unlock', async () => {
+    const { platform, controls } = await renderApp({
+      now: '2026-05-04T07:00',
+      records: [levodopa],
+      sessionRecord: { isQuickUnlockEnabled: true },
+    });
+    await screen.findByRole('tab', { name: 'Home' });
+    await act(async () => controls.setVisibility('background'));
+    platform.clock.setTime('2026-05-04T10:00');
+
+    await act(async () => controls.respondToReminder(takenResponse));
+    await act(async () => controls.setVisibility('active'));
+
+    expect(await screen.findByText('When did you take it?')).toBeOnTheScreen();
+  });
+
+  test('the question about a late Taken does not cover the emergency card', async () => {
+    const { controls } = await launchByTaken('2026-05-04T11:45');
+    await screen.findByText('When did you take it?');
+    await act(async () => controls.openEmergencyShortcut());
+    expect(screen.queryAllByText('When did you take it?').length).toBe(0);
+  });
+
   test('a tap on the reminder opens Home', async () => {
     const { controls } = await renderMedications({ records: [levodopa] });
     await act(async () => controls.respondToReminder({ ...takenResponse, action: 'open' }));

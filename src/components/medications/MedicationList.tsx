@@ -3,6 +3,7 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/layout';
+import { useTheme } from '../../contexts/ThemeContext';
 import { compareMedications, getMedicationStatus } from '../../domain/medications/status';
 import { useDiary } from '../../hooks/useDiary';
 import { useHasReferenceData } from '../../hooks/useHasReferenceData';
@@ -29,6 +30,7 @@ interface MedicationListProps {
 
 export function MedicationList({ listFooter }: MedicationListProps) {
   const navigation = useNavigation();
+  const { palette } = useTheme();
   const today = useToday();
   const isRestoring = !useHasReferenceData();
   const medications = useDiary((state) => state.medications)
@@ -70,9 +72,11 @@ export function MedicationList({ listFooter }: MedicationListProps) {
           </Fragment>
         );
       })}
-      <View style={styles.listFooter}>{listFooter}</View>
+      <View style={[styles.listFooter, { borderColor: palette.divider }]}>{listFooter}</View>
     </StackPage>
   );
 }
 
-const styles = StyleSheet.create({ listFooter: { marginTop: SPACE.lg } });
+const styles = StyleSheet.create({
+  listFooter: { marginTop: SPACE.md, paddingTop: SPACE.xl, borderTopWidth: 1 },
+});

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 
 import { useCommandContext } from '../../contexts/AccountContext';
 import { usePlatform } from '../../contexts/PlatformContext';
@@ -16,13 +16,15 @@ import { LateTakenSheet } from './LateTakenSheet';
 import { useReminderService } from './useReminderService';
 
 interface ReminderResponderProps {
+  canShowSheet: boolean;
   /** Called when the user taps a reminder itself, rather than one of its actions. */
   onOpen: () => void;
 }
 
 /** Handles Taken and Snooze. */
-export function ReminderResponder({ onOpen }: ReminderResponderProps) {
-  const { clock, notifications } = usePlatform();
+export function ReminderResponder({ canShowSheet, onOpen }: ReminderResponderProps) {
+  const { clock, lifecycle, notifications } = usePlatform();
+  const visibility = useSyncExternalStore(lifecycle.subscribe, lifecycle.getVisibility);
   const context = useCommandContext();
   const service = useReminderService();
   const toaster = useToaster();
@@ -61,17 +63,19 @@ export function ReminderResponder({ onOpen }: ReminderResponderProps) {
     }
   });
 
-  useEffect(
-    () =>
-      notifications.subscribeToResponses((response) => {
-        handleResponse(response).catch(() => {
-          toaster.showError('Your records could not be read just now. Nothing has been logged.');
-        });
-      }),
-    [notifications, toaster],
-  );
+  // A response arrives before the app becomes active, which is when quick unlock unmounts this
+  // component. Subscribing only while active leaves the response queued until after the unlock.
+  useEffect(() => {
+    if (visibility !== 'active') return;
+    return notifications.subscribeToResponses((response) => {
+      handleResponse(response).catch(() => {
+        toaster.showError('Your records could not be read just now. Nothing has been logged.');
+      });
+    });
+  }, [notifications, toaster, visibility]);
 
   return (
+    canShowSheet &&
     lateRound && (
       <LateTakenSheet
         key={lateRound.at}

@@ -21,7 +21,7 @@ export interface MatchInput {
   zone: TimeZone;
 }
 
-export interface DoseMatches {
+interface DoseMatches {
   /** The doses scheduled on the days of the range, upcoming ones included, ascending by time. */
   scheduledDoses: ScheduledDose[];
   /** The taken logs of the range that match no scheduled dose, ascending by time. */

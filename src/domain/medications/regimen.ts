@@ -2,7 +2,7 @@ import { formatDoseAmount } from '../labels';
 import type { MedicationForm, Regimen } from '../records/medication';
 import type { ClockTime } from '../time/calendar';
 
-export interface RegimenDose {
+interface RegimenDose {
   time: ClockTime;
   amount: number;
 }

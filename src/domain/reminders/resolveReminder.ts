@@ -5,7 +5,7 @@ import { MINUTES_PER_DAY, toEpochMinute, type ClockTime, type Instant } from '..
 /** For this long after delivery, Taken is read as "taken just now". */
 const CURRENT_REMINDER_MINUTES = 30;
 
-export type ResolvedReminder =
+type ResolvedReminder =
   /** `late`: the time of the dose cannot be inferred from the time of the response. */
   { state: 'current' | 'late'; round: Round } | { state: 'already-logged' | 'out-of-date' };
 
