@@ -1,8 +1,10 @@
+import './nativeModules';
+
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { documents } from '../../../src/adapters/device/documents/documents';
 import { systemServices } from '../../../src/adapters/device/system';
-import { createCodedError, describeOnAndroid, describeOnIos, native } from './nativeModules';
+import { createCodedError, describeOnAndroid, describeOnIos, native } from './adapterSupport';
 
 function listCachedFileNames(directory = Paths.cache) {
   return directory

@@ -1,9 +1,9 @@
 // Mocks of the Swift and Kotlin modules, so that tests run each library's own JavaScript.
-// Import this file before any adapter.
+// Make this file a test's first import: libraries look up their native modules when they load.
 
 import { EventEmitter } from 'node:events';
 
-import { NativeModules, Platform } from 'react-native';
+import { NativeModules } from 'react-native';
 
 // jest-expo imitates Expo Go, and its `randomUUID` returns undefined.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
@@ -11,10 +11,6 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
 }));
-
-export const isIos = Platform.OS === 'ios';
-export const describeOnIos = isIos ? describe : () => undefined;
-export const describeOnAndroid = isIos ? () => undefined : describe;
 
 const defaultImplementations = new Map();
 const emitters = [];
@@ -46,10 +42,6 @@ function registerExpoModule(name, members) {
 function registerTurboModule(name, members) {
   Object.defineProperty(NativeModules, name, { value: members, configurable: true });
   return members;
-}
-
-export function createCodedError(code) {
-  return Object.assign(new Error(code), { code });
 }
 
 export const storedValues = new Map();
@@ -156,11 +148,6 @@ export const native = {
 registerExpoModule('ExpoNotificationChannelGroupManager', {});
 registerTurboModule('RNCMaterialDatePicker', {});
 registerTurboModule('RNCMaterialTimePicker', {});
-
-/** Resolves after every pending promise callback has run. */
-export function flushPromises() {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 beforeEach(() => {
   jest.clearAllMocks();

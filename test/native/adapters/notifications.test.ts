@@ -1,8 +1,9 @@
-import { createNotifications } from '../../../src/adapters/device/notifications/notifications';
-import { describeOnAndroid, describeOnIos, flushPromises, isIos, native } from './nativeModules';
+import './nativeModules';
 
-// An import would load the library before the native module mocks.
-const { AndroidImportance } = require('expo-notifications');
+import { AndroidImportance } from 'expo-notifications';
+
+import { createNotifications } from '../../../src/adapters/device/notifications/notifications';
+import { describeOnAndroid, describeOnIos, flushPromises, isIos, native } from './adapterSupport';
 
 const DELIVERED_AT = Date.parse('2026-05-04T08:00:00.250Z');
 const FUTURE_INSTANT = Date.parse('2099-05-04T08:30:00Z');

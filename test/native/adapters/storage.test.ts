@@ -1,6 +1,8 @@
+import './nativeModules';
+
 import { deviceSecretStore } from '../../../src/adapters/device/secretStore';
 import { deviceStorage } from '../../../src/adapters/device/storage';
-import { describeOnIos, keychainEntries, native, storedValues } from './nativeModules';
+import { describeOnIos, keychainEntries, native, storedValues } from './adapterSupport';
 
 describe('deviceStorage', () => {
   test('returns values in key order, with null for an absent key', async () => {

@@ -1,3 +1,5 @@
+import './nativeModules';
+
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -5,7 +7,7 @@ import { addressBook } from '../../../src/adapters/device/addressBook';
 import { deviceLock } from '../../../src/adapters/device/deviceLock';
 import { systemPicker } from '../../../src/adapters/device/picker';
 import { telephony } from '../../../src/adapters/device/telephony';
-import { createCodedError, describeOnAndroid, describeOnIos, native } from './nativeModules';
+import { createCodedError, describeOnAndroid, describeOnIos, native } from './adapterSupport';
 
 const PHONE = '+442079460123';
 

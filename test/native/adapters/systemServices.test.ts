@@ -1,3 +1,5 @@
+import './nativeModules';
+
 import { AccessibilityInfo, AppState, DeviceEventEmitter, Linking } from 'react-native';
 
 import { deviceClock } from '../../../src/adapters/device/clock';
@@ -7,7 +9,7 @@ import { appLifecycle } from '../../../src/adapters/device/lifecycle';
 import { createNetworkMonitor } from '../../../src/adapters/device/network';
 import { speech } from '../../../src/adapters/device/speech';
 import { systemServices } from '../../../src/adapters/device/system';
-import { flushPromises, native } from './nativeModules';
+import { flushPromises, native } from './adapterSupport';
 
 // The library copies `initial` once at import. This getter lets each test choose it.
 jest.mock('expo-quick-actions', () =>
