@@ -7,8 +7,8 @@ interface LockScreenCardSheetProps {
 export function LockScreenCardSheet({ onAnswer }: LockScreenCardSheetProps) {
   return (
     <ConfirmSheet
-      title="Show your emergency card while Daytide is locked?"
-      message="Someone helping you could then read the card, and so could anyone using your phone. The rest of your diary stays locked."
+      title="Show your emergency card while locked?"
+      message="A helper, or anyone else who opens Daytide, could then read the card. Your diary stays locked."
       confirmLabel="Show my card"
       cancelLabel="Keep it locked"
       onConfirm={() => onAnswer(true)}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/layout';
 import { useSession } from '../../contexts/SessionContext';
@@ -21,12 +21,12 @@ function Banner({ text, actionLabel, onPress }: BannerProps) {
   const surface = { backgroundColor: palette.goldTint, borderColor: palette.cardBorder };
   return (
     <Tappable onPress={onPress} style={[styles.banner, surface]}>
-      <AppText maxScale={1.2} style={styles.text}>
-        {text}{' '}
+      <View style={styles.text}>
+        <AppText maxScale={1.2}>{text}</AppText>
         <AppText bold tone="gold" maxScale={1.2}>
           {actionLabel}
         </AppText>
-      </AppText>
+      </View>
       <Icon name="chevron-forward" size={22} color={palette.gold} />
     </Tappable>
   );
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     borderWidth: 1,
   },
-  text: { flex: 1 },
+  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
 });

@@ -29,7 +29,7 @@ export function SignInAgain() {
     <SessionPage actions={actions}>
       <SessionMessage
         title="Welcome back"
-        text="Your diary is still on this phone. To sign in, we e-mail you a code."
+        text="Your diary is still on this phone. To sign in, we send you a code."
       />
       {!isLocked && <AccountCard />}
       <AppText variant="caption" tone="muted" centered>

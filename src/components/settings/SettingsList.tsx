@@ -7,7 +7,7 @@ import { usePhoneRegion } from '../../hooks/usePhoneRegion';
 import { useSessionState } from '../../hooks/useSessionState';
 import { ActionButton } from '../common/ActionButton';
 import { Card } from '../common/Card';
-import { ListRow } from '../common/ListRow';
+import { SettingsLink } from './SettingsLink';
 import { SettingsSection } from './SettingsSection';
 import { ThemeChoice } from './ThemeChoice';
 
@@ -23,51 +23,31 @@ export function SettingsList({ lockSettings, signOutButton }: SettingsListProps)
   return (
     <>
       <SettingsSection title="Display">
-        <ListRow
+        <SettingsLink
+          route="TextSize"
           icon="text-outline"
           title="Text size"
           detail={formatTextScale(textScale)}
-          onPress={() => navigation.navigate('TextSize')}
         />
         <Card>
           <ThemeChoice />
         </Card>
       </SettingsSection>
       <SettingsSection title="Your diary">
-        <ListRow
-          icon="notifications-outline"
-          title="Reminders"
-          onPress={() => navigation.navigate('Reminders')}
-        />
-        <ListRow
-          icon="cloud-outline"
-          title="Backup"
-          onPress={() => navigation.navigate('Backup')}
-        />
-        <ListRow
-          icon="download-outline"
-          title="Export"
-          onPress={() => navigation.navigate('Export')}
-        />
-        <ListRow
+        <SettingsLink route="Reminders" icon="notifications-outline" title="Reminders" />
+        <SettingsLink route="Backup" icon="cloud-outline" title="Backup" />
+        <SettingsLink route="Export" icon="download-outline" title="Export" />
+        <SettingsLink
+          route="PhoneRegion"
           icon="call-outline"
           title="Phone country"
           detail={phoneRegion && getRegionName(phoneRegion)}
-          onPress={() => navigation.navigate('PhoneRegion')}
         />
       </SettingsSection>
       <SettingsSection title="Lock">{lockSettings}</SettingsSection>
       <SettingsSection title="Information">
-        <ListRow
-          icon="information-circle-outline"
-          title="About"
-          onPress={() => navigation.navigate('About')}
-        />
-        <ListRow
-          icon="shield-checkmark-outline"
-          title="Privacy"
-          onPress={() => navigation.navigate('Privacy')}
-        />
+        <SettingsLink route="About" icon="information-circle-outline" title="About" />
+        <SettingsLink route="Privacy" icon="shield-checkmark-outline" title="Privacy" />
       </SettingsSection>
       <SettingsSection title="Account">
         {signOutButton}
