@@ -15,6 +15,8 @@ export interface ServerDocument extends RemoteDocument {
 
 export interface MemoryDatabase {
   isReachable: boolean;
+  /** Increases with every change, which invalidates the sorted lists. */
+  version: number;
   isAccountActive: (userId: string) => boolean;
   getCollection: (userId: string, entity: EntityName) => ReadonlyMap<string, ServerDocument>;
   commitWrite: (userId: string, change: EntityRecord) => void;
@@ -31,18 +33,27 @@ export function createMemoryRemote(
   database: MemoryDatabase,
   isSignedIn: (userId: string) => boolean,
 ): RemoteStore {
+  const sortedLists = new Map<string, { version: number; documents: ListedDocument[] }>();
+
   function checkAccess(userId: string): void {
     if (!isSignedIn(userId)) throw new RemoteError('sign-in-required');
     if (!database.isReachable) throw new RemoteError('unreachable');
   }
 
-  function listAll(userId: string, entity: EntityName, orderBy: PageQuery['orderBy']) {
+  function listAscending(userId: string, entity: EntityName, orderBy: PageQuery['orderBy']) {
     checkAccess(userId);
-    const documents = [...database.getCollection(userId, entity).values()];
-    return documents.map(({ id, data, syncedAt }): ListedDocument => {
-      const value = orderBy === 'syncedAt' ? syncedAt : Number(data[orderBy]);
-      return { id, data, position: { value, id } };
-    });
+    const key = `${userId}/${entity}/${orderBy}`;
+    const cached = sortedLists.get(key);
+    if (cached?.version === database.version) return cached.documents;
+
+    const documents = [...database.getCollection(userId, entity).values()]
+      .map(({ id, data, syncedAt }) => {
+        const value = orderBy === 'syncedAt' ? syncedAt : Number(data[orderBy]);
+        return { id, data, position: { value, id } };
+      })
+      .sort((first, second) => comparePositions(first.position, second.position));
+    sortedLists.set(key, { version: database.version, documents });
+    return documents;
   }
 
   return {
@@ -60,18 +71,20 @@ export function createMemoryRemote(
       return document ? { id, data: document.data } : null;
     },
     async listDocuments(userId, { entity, orderBy, direction, after, limit }) {
+      const ascending = listAscending(userId, entity, orderBy);
+      const documents = direction === 'asc' ? ascending : ascending.slice().reverse();
       const sign = direction === 'asc' ? 1 : -1;
-      return listAll(userId, entity, orderBy)
-        .filter(({ position }) => !after || sign * comparePositions(position, after) > 0)
-        .sort((first, second) => sign * comparePositions(first.position, second.position))
-        .slice(0, limit);
+      const start = documents.findIndex(
+        ({ position }) => !after || sign * comparePositions(position, after) > 0,
+      );
+      return start === -1 ? [] : documents.slice(start, start + limit);
     },
     async countDocuments(userId, entity) {
       checkAccess(userId);
       return database.getCollection(userId, entity).size;
     },
     async getChecksum(userId, entity, { after, through }) {
-      const documents = listAll(userId, entity, 'syncedAt').filter(
+      const documents = listAscending(userId, entity, 'syncedAt').filter(
         ({ position }) => position.value > after && position.value <= through,
       );
       const updatedAtSum = documents.reduce((sum, { data }) => sum + Number(data.updatedAt), 0);

@@ -44,6 +44,7 @@ export function createMemoryServer(getTime: () => number = Date.now) {
     const collection = getCollection(userId, entity);
     const mergedData = { ...collection.get(id)?.data, ...data };
     collection.set(id, { id, data: mergedData, syncedAt: requestTime * 1000 });
+    database.version += 1;
   }
 
   /** Applies the rules. An earlier `requestTime` models a write that commits late. */
@@ -65,6 +66,7 @@ export function createMemoryServer(getTime: () => number = Date.now) {
 
   const database: MemoryDatabase = {
     isReachable: true,
+    version: 0,
     isAccountActive: (userId) => activeUserIds.has(userId),
     getCollection,
     commitWrite,
@@ -86,6 +88,7 @@ export function createMemoryServer(getTime: () => number = Date.now) {
     },
     deleteAccount(userId: string): void {
       activeUserIds.delete(userId);
+      database.version += 1;
       for (const path of collections.keys()) {
         if (path.startsWith(`${userId}/`)) collections.delete(path);
       }

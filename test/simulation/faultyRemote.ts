@@ -4,7 +4,7 @@ import { blockIfKilled, type AppProcess, type World } from './world';
 const MAX_LATENCY_MS = 250;
 const CLIENT_TIMEOUT_MS = 30_000;
 export const MAX_COMMIT_DELAY_MS = 20_000;
-export const MAX_HANG_MS = 90_000;
+const MAX_HANG_MS = 90_000;
 
 /** `lossy` drops requests and replies, hangs, and commits writes out of `syncedAt` order. */
 export const NETWORK_MODES = ['healthy', 'offline', 'lossy'] as const;

@@ -64,6 +64,14 @@ export function assertDeletionsHold(world: World, shownRecords: EntityRecord[]):
   }
 }
 
+/** Once the faults end, a running app with a valid sign-in empties its outbox by itself. */
+export function assertRecoveredUnaided(phone: Phone): void {
+  const state = phone.getApp()?.account.sync.store.getState();
+  if (!state || state.blocker === 'sign-in-required') return;
+  const { pendingCount, blocker } = state;
+  assert.deepEqual({ pendingCount, blocker }, { pendingCount: 0, blocker: null });
+}
+
 export function assertOwnedBy(userId: string, records: EntityRecord[]): void {
   const foreignPaths = records.filter(({ record }) => record.userId !== userId).map(getPath);
   assert.deepEqual(foreignPaths, [], `Account ${userId} holds another account's records`);

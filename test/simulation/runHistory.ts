@@ -1,18 +1,22 @@
 import assert from 'node:assert/strict';
 
+import { MINUTE_MS } from '../../src/domain/time/calendar';
 import { readAllRecords } from '../support/diarySnapshot';
-import { MAX_COMMIT_DELAY_MS, MAX_HANG_MS } from './faultyRemote';
 import type { History } from './history';
 import { Phone } from './phone';
 import {
   assertConverged,
   assertDeletionsHold,
   assertOwnedBy,
+  assertRecoveredUnaided,
   assertSavesReachedServer,
   assertSavesSurvived,
 } from './properties';
 import { runStep } from './runStep';
 import { createWorld } from './world';
+
+/** Covers a request that is still hanging, and then the longest retry delay. */
+const RECOVERY_MS = 15 * MINUTE_MS;
 
 async function launchAndCheck(phone: Phone): Promise<void> {
   await phone.launch();
@@ -70,7 +74,8 @@ export async function runHistory({ seed, phoneCount, steps }: History) {
     }
 
     phones.forEach(removeFaults);
-    await world.timers.tickAsync(MAX_HANG_MS + MAX_COMMIT_DELAY_MS);
+    await world.timers.tickAsync(RECOVERY_MS);
+    phones.forEach(assertRecoveredUnaided);
     for (const phone of phones) {
       for (const userId of phone.openedUserIds) await syncAccount(phone, userId);
     }

@@ -40,7 +40,6 @@ export function BackupPanel() {
         <AppText>{explanation}</AppText>
         <BackupAction />
       </Card>
-      <RestoreNotice />
       {pendingLabels.length > 0 && (
         <Card title="Waiting to be backed up">
           {pendingLabels.map((label) => (
@@ -48,6 +47,7 @@ export function BackupPanel() {
           ))}
         </Card>
       )}
+      <RestoreNotice />
       {state.blocker !== 'account-deleted' && (
         <Card title="Last backup">
           <AppText>{lastBackupText}</AppText>

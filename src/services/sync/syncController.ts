@@ -75,7 +75,8 @@ export function createSyncController(
     store,
     syncNow,
     start: () => {
-      unsubscribe ??= subscribeToSyncTriggers(platform, deviceCopy, () => {
+      const isUnreachable = () => store.getState().blocker === 'unreachable';
+      unsubscribe ??= subscribeToSyncTriggers(platform, deviceCopy, isUnreachable, () => {
         // A connection that has just returned often fails once, so the backoff starts again.
         retryCount = 0;
         requestSync();

@@ -6,6 +6,7 @@ import type { Platform } from '../../types/platform';
 export function subscribeToSyncTriggers(
   { network, lifecycle }: Pick<Platform, 'network' | 'lifecycle'>,
   deviceCopy: DeviceCopy,
+  isUnreachable: () => boolean,
   listener: () => void,
 ): Unsubscribe {
   let wasConnected = true;
@@ -13,7 +14,8 @@ export function subscribeToSyncTriggers(
 
   const subscriptions = [
     network.subscribe((isConnected) => {
-      if (isConnected && !wasConnected) listener();
+      // A switch from a broken Wi-Fi network to mobile data reports no disconnection.
+      if (isConnected && (!wasConnected || isUnreachable())) listener();
       wasConnected = isConnected;
     }),
     lifecycle.subscribe((visibility) => {

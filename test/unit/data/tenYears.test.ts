@@ -1,4 +1,3 @@
-import { createManualClock } from '../../../dev/memory/manualClock';
 import { createMemoryStorage, type MemoryStorage } from '../../../dev/memory/memoryStorage';
 import { DAY_MS, listMonths } from '../../../src/domain/time/calendar';
 import { readAllRecords } from '../../support/diarySnapshot';

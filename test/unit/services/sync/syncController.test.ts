@@ -48,9 +48,8 @@ test('no timer runs while everything is backed up', async () => {
   expect(jest.getTimerCount()).toBe(0);
 });
 
-test('reconnecting syncs without waiting for the backoff', async () => {
+test('a new connection uploads without waiting for the backoff', async () => {
   phone.server.setReachable(false);
-  phone.setConnected(false);
   await logSymptom();
 
   phone.server.setReachable(true);
@@ -66,6 +65,16 @@ test('a wrong offline report does not prevent an upload', async () => {
   await logSymptom();
 
   expect(phone.getSyncState().pendingCount).toBe(0);
+});
+
+test('reconnecting pulls', async () => {
+  phone.setConnected(false);
+  phone.server.seedRecords(USER_ID, [factory.buildContact()]);
+
+  phone.setConnected(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(phone.getDiary().contacts).toHaveLength(1);
 });
 
 test('returning to the foreground pulls', async () => {
