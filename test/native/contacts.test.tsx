@@ -4,6 +4,12 @@ import { createTombstone } from '../../src/domain/records/entities';
 import { factory, TEST_USER_ID } from '../support/createTestPlatform';
 import { pressControl, renderApp } from '../support/renderApp';
 
+// The reorderable list needs a hook that Reanimated's own mock lacks, and a callable animated ref.
+Object.assign(jest.requireMock('react-native-reanimated'), {
+  useComposedEventHandler: () => jest.fn(),
+  useAnimatedRef: () => jest.fn(),
+});
+
 const HELEN_PHONE = '+442079460123';
 const helen = factory.buildContact({ name: 'Helen', messages: ['Please come', 'I am fine'] });
 const tom = factory.buildContact({ name: 'Tom', phone: '+442079460456', order: 1 });

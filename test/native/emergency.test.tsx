@@ -45,6 +45,14 @@ function openCardBeforeRestore() {
   });
 }
 
+function failMonthReads(storage) {
+  const { getMany } = storage;
+  storage.getMany = async (keys) => {
+    if (keys.some((key) => key.endsWith('2026-05'))) throw new Error('Month read failed');
+    return getMany(keys);
+  };
+}
+
 async function reconnectNetwork(controls) {
   await act(async () => {
     controls.setConnected(false);
@@ -75,13 +83,13 @@ describe('emergency card', () => {
     expect(screen.getByText('09:10 (50 min ago)')).toBeOnTheScreen();
   });
 
+  test('the card opens after the sign-in has expired', async () => {
+    await openCard({ beforeLaunch: ({ controls }) => controls.setTokenUserId(null) });
+    expect(screen.getByText('Penicillin')).toBeOnTheScreen();
+  });
+
   test('a failed dose read leaves the rest of the card readable', async () => {
-    const { platform, controls } = await openCard();
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-    platform.storage.getMany = createRejectingMock();
-    // August is not in memory, so returning to the foreground then reads storage.
-    platform.clock.setTime('2026-08-04T10:00');
-    await act(async () => controls.setVisibility('active'));
+    await openCard({ beforeLaunch: ({ platform }) => failMonthReads(platform.storage) });
     expect(await screen.findByText('The last logged dose could not be read.')).toBeOnTheScreen();
     expect(screen.getByText('Penicillin')).toBeOnTheScreen();
   });

@@ -9,7 +9,7 @@ import { Notice } from '../common/Notice';
 
 const NOTICES = {
   denied:
-    "Daytide is not allowed to open your address book. Type the contact below, or allow Contacts in your phone's settings.",
+    "Address book access is off. Type the contact below, or allow Contacts in your phone's settings.",
   unavailable: 'The address book could not be opened. Type the contact below.',
   noNumber: 'Your address book has no number for this person. Type one below.',
   settingsFailed: "Open your phone's settings, find Daytide and allow Contacts.",

@@ -19,7 +19,9 @@ export function ContactSummary({ contact }: ContactSummaryProps) {
       <SectionHeading title={contact.name} />
       <View style={styles.details}>
         {contact.relation ? <AppText tone="muted">{contact.relation}</AppText> : null}
-        <AppText tone="muted">{formatPhone(contact.phone)}</AppText>
+        <AppText tone="muted" maxScale={1.5}>
+          {formatPhone(contact.phone)}
+        </AppText>
       </View>
       {contact.isEmergency && (
         <View style={styles.badge}>

@@ -61,7 +61,11 @@ export function OrderPage({ title, hint, items: storedItems, onReorder }: OrderP
         )}
         onReorder={({ from, to }) => void moveItem(from, to)}
         panGesture={panGesture}
-        ListHeaderComponent={<AppText tone="muted">{hint}</AppText>}
+        ListHeaderComponent={
+          <AppText tone="muted" maxScale={1.3}>
+            {hint}
+          </AppText>
+        }
         alwaysBounceVertical={false}
         contentContainerStyle={PAGE_CONTENT_STYLE}
       />

@@ -55,7 +55,7 @@ export function RegionList() {
     <View style={styles.header}>
       <TextField
         label="Search countries"
-        hint="The country applies to numbers typed without +. Saved numbers stay as they are."
+        hint="Saved numbers stay as they are."
         value={query}
         onChangeText={setQuery}
         autoCorrect={false}

@@ -32,7 +32,9 @@ export function CallButton({ label, detail, phone, isEmergencyService }: CallBut
         <AppText variant="label" color={color}>
           {label}
         </AppText>
-        <AppText color={color}>{detail}</AppText>
+        <AppText color={color} maxScale={1.5}>
+          {detail}
+        </AppText>
       </View>
     </Tappable>
   );

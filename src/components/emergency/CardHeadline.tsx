@@ -4,6 +4,9 @@ import { SPACE } from '../../constants/layout';
 import { BYSTANDER_NOTE, DIAGNOSIS_STATEMENT } from '../../domain/emergency/card';
 import { AppText } from '../common/AppText';
 
+/** Keeps "Speak for me" in view on a small phone at the largest text size. */
+const MAX_TEXT_SCALE = 1.3;
+
 interface CardHeadlineProps {
   fullName: string;
 }
@@ -11,11 +14,15 @@ interface CardHeadlineProps {
 export function CardHeadline({ fullName }: CardHeadlineProps) {
   return (
     <View style={styles.headline}>
-      {fullName !== '' && <AppText variant="heading">My name is {fullName}</AppText>}
-      <AppText variant="display" role="heading" aria-level={2} maxScale={1.6}>
+      {fullName !== '' && (
+        <AppText variant="heading" maxScale={MAX_TEXT_SCALE}>
+          My name is {fullName}
+        </AppText>
+      )}
+      <AppText variant="display" role="heading" aria-level={2} maxScale={MAX_TEXT_SCALE}>
         {DIAGNOSIS_STATEMENT}
       </AppText>
-      <AppText maxScale={1.5}>{BYSTANDER_NOTE}</AppText>
+      <AppText maxScale={MAX_TEXT_SCALE}>{BYSTANDER_NOTE}</AppText>
     </View>
   );
 }

@@ -19,26 +19,28 @@ export function formatCallingCode(region: PhoneRegion): string {
   return `+${getCountryCallingCode(region)}`;
 }
 
-/** Removes differences of case, width and accents. */
-function normalizeSearchText(text: string): string {
+/** Splits `text` into words, without differences of case, width and accents. */
+function toSearchWords(text: string): string[] {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036F]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .split(/[\s()+-]+/);
 }
 
-function getSearchText(region: PhoneRegion): string {
+function matchesRegion(region: PhoneRegion, queryWords: readonly string[]): boolean {
   const { name, native } = countries[region];
-  const terms = [name, native, region, formatCallingCode(region), SEARCH_ALIASES[region]];
-  return normalizeSearchText(terms.join(' '));
+  const terms = [name, native, region, getCountryCallingCode(region), SEARCH_ALIASES[region]];
+  const regionWords = toSearchWords(terms.join(' '));
+  return queryWords.every((prefix) => regionWords.some((word) => word.startsWith(prefix)));
 }
 
-/** Lists, in order of English name, the regions whose names or codes contain all of `query`. */
+/** Lists, by English name, the regions in which each word of `query` begins a name or a code. */
 export function searchRegions(query: string): PhoneRegion[] {
-  const words = normalizeSearchText(query).split(/\s+/);
+  const queryWords = toSearchWords(query);
   return getCountries()
-    .map((region) => ({ region, searchText: getSearchText(region) }))
-    .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
-    .sort((first, second) => (first.searchText < second.searchText ? -1 : 1))
+    .filter((region) => matchesRegion(region, queryWords))
+    .map((region) => ({ region, sortKey: toSearchWords(getRegionName(region)).join(' ') }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
     .map(({ region }) => region);
 }

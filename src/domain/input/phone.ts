@@ -20,7 +20,7 @@ const MESSAGES = {
   pause: 'Pauses and keys such as , ; * and # cannot be saved. Please enter only the number.',
   letters: 'Please enter the number in digits, without letters.',
   shortCode:
-    'This is too short for a full number. A number such as 112 or 911 has its own field on the emergency card.',
+    'This is too short. A number such as 112 or 911 has its own field on the emergency card.',
   noRegion: 'Begin with + and the country code, or choose a country.',
   tooShort: 'This number is too short. Check that it includes the area code.',
   tooLong: 'This number is too long. Check for a repeated digit.',

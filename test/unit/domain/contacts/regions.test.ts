@@ -20,6 +20,7 @@ test('regions are ordered by English name', () => {
 test.each([
   [' united  KING ', 'GB'],
   ['Scotland', 'GB'],
+  ['us', 'US'],
   ['osterreich', 'AT'],
   ['日本', 'JP'],
   ['＋８１', 'JP'],
