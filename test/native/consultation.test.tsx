@@ -29,6 +29,12 @@ async function openConsultation(options = {}) {
   return app;
 }
 
+async function selectEarlierFirstDay(yearCount) {
+  await pressControl('Custom', 'radio');
+  for (let index = 0; index < yearCount; index++) await pressControl('First day: 1 year earlier');
+  await pressControl('Show this period');
+}
+
 function getLabel(element) {
   return element.props['aria-label'] ?? element.props.accessibilityLabel;
 }
@@ -64,10 +70,15 @@ test.each([
 
 test('a custom period over ten years is refused', async () => {
   await openConsultation();
-  await pressControl('Custom', 'radio');
-  for (let index = 0; index < 10; index++) await pressControl('First day: 1 year earlier');
-  await pressControl('Show this period');
+  await selectEarlierFirstDay(10);
   expect(screen.getByText(/ten years at most/)).toBeOnTheScreen();
+});
+
+test('the bars of a nine-year period page by three months', async () => {
+  await openConsultation();
+  await selectEarlierFirstDay(9);
+  await pressControl('Earlier daily totals');
+  expect(screen.getByLabelText(/^Off time each day, 18 Nov 2025 – 17 Feb 2026/)).toBeOnTheScreen();
 });
 
 test('the grid of a long period pages by two weeks', async () => {

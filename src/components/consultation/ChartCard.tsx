@@ -6,14 +6,16 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { ActionButton } from '../common/ActionButton';
 import { Card } from '../common/Card';
 import { SectionHeading } from '../common/SectionHeading';
+import { Caption } from './Caption';
 
 interface ChartCardProps {
   title: string;
+  note?: string;
   children: (isTable: boolean) => ReactNode;
 }
 
 /** A card that switches between a chart and its table. The switch is above both, so it stays put. */
-export function ChartCard({ title, children }: ChartCardProps) {
+export function ChartCard({ title, note, children }: ChartCardProps) {
   const { isCompact } = useTheme();
   const [isTable, setIsTable] = useState(false);
   const label = isTable ? 'Chart' : 'Table';
@@ -29,6 +31,7 @@ export function ChartCard({ title, children }: ChartCardProps) {
         />
       </View>
       {children(isTable)}
+      {note !== undefined && <Caption text={note} />}
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import {
 } from '../../domain/summary/charts/chartTables';
 import { TYPICAL_DAY_CAPTION } from '../../domain/summary/charts/typicalDayChart';
 import { describeScheduledTimes, formatDaysRange } from '../../domain/summary/descriptions';
+import { createPeriodAverage } from '../../domain/summary/figures';
 import { SECTION_TITLES } from '../../domain/summary/wording';
 import { DailyBarChart } from '../charts/DailyBarChart';
 import { DataTable } from '../charts/DataTable';
@@ -19,9 +20,11 @@ import type { SectionProps } from './sectionProps';
 const BARS_PAGE_SIZE = 92;
 const GRID_PAGE_SIZE = 14;
 
-export function DailyBarsSection({ summary: { days, changeDays } }: SectionProps) {
+export function DailyBarsSection({ summary }: SectionProps) {
+  const { days, changeDays } = summary;
+  const { scope, value, unit, basis } = createPeriodAverage(summary);
   return (
-    <ChartCard title={SECTION_TITLES.dailyBars}>
+    <ChartCard title={SECTION_TITLES.dailyBars} note={`${scope}: ${value} ${unit} ${basis}.`}>
       {(isTable) => (
         <Paginated
           items={[...days].reverse()}
@@ -67,7 +70,7 @@ export function DayGridSection({ summary: { days, changeDays } }: SectionProps) 
 
 export function TypicalDaySection({ summary }: SectionProps) {
   return (
-    <ChartCard title={SECTION_TITLES.typicalDay}>
+    <ChartCard title={SECTION_TITLES.typicalDay} note={describeScheduledTimes(summary)}>
       {(isTable) => (
         <>
           <Caption text={TYPICAL_DAY_CAPTION} />
@@ -76,7 +79,6 @@ export function TypicalDaySection({ summary }: SectionProps) {
           ) : (
             <TypicalDayChart summary={summary} />
           )}
-          <Caption text={describeScheduledTimes(summary)} />
         </>
       )}
     </ChartCard>

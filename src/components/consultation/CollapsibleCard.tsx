@@ -24,7 +24,9 @@ export function CollapsibleCard({ title, isAlwaysExpanded, children }: Collapsib
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.header}
       >
-        <AppText variant="heading">{title}</AppText>
+        <AppText variant="heading" style={styles.title}>
+          {title}
+        </AppText>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
       </Tappable>
       {isExpanded && children}
@@ -37,9 +39,9 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: SPACE.sm,
     margin: -SPACE.lg,
     padding: SPACE.lg,
   },
+  title: { flex: 1 },
 });

@@ -54,6 +54,10 @@ export function listEarlierAverages(summary: Summary): Figure[] {
   return [...months.slice(1), ...years.slice(1)];
 }
 
+export function createPeriodAverage({ offAverage }: Summary): Figure {
+  return createAverageFigure('Average', 'This period', { ...offAverage, key: 'period' });
+}
+
 export function listLoggingFigures({ adherence, offAverage, days }: Summary): Figure[] {
   const { matchedCount, scheduledCount } = adherence.total;
   return [

@@ -30,7 +30,7 @@ import { countSymptoms, type SymptomCount } from './symptomCounts';
 import { resolveTimingSelection, type TimingSelection } from './timingSelection';
 import { listScheduledTimes, listTypicalHours, type TypicalDay } from './typicalDay';
 
-export interface SummaryInput {
+interface SummaryInput {
   profile: Profile | null;
   emergencyCard: EmergencyCard | null;
   /** Includes stopped and deleted medications. */

@@ -2,7 +2,7 @@ import type { Medication } from '../records/medication';
 import { getDayKey, type ClockTime, type DayKey } from '../time/calendar';
 import type { SummaryDay } from './days';
 
-export interface TypicalHour {
+interface TypicalHour {
   hour: number;
   /** Off minutes in this hour, summed over the period. */
   totalMinutes: number;

@@ -7,6 +7,7 @@ import {
   describeUnstatedDays,
 } from '../../domain/summary/descriptions';
 import {
+  createPeriodAverage,
   listLatestAverages,
   listLoggingFigures,
   listTimingFigures,
@@ -41,7 +42,7 @@ export function renderHeadline(summary: Summary, earlierAverages: readonly Figur
       ${listLatestAverages(summary).map((figure) => renderFigure(figure, true))}
       ${listLoggingFigures(summary).map((figure) => renderFigure(figure, false))}
     </div>
-    ${renderAverageList(earlierAverages)}
+    ${renderAverageList([createPeriodAverage(summary), ...earlierAverages])}
     <p class="note">${hasRecords(summary) && notes}</p>
   </section>`;
 }

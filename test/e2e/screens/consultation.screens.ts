@@ -51,6 +51,7 @@ defineScreenTour('filled Consultation', async (app, capture) => {
   await capture('consultation-tables');
   await app.tap('3 months');
   await app.tap('Dose timing');
+  await app.tap('Previous period');
   await capture('consultation-three-months');
   await app.tap('Choose medications');
   await capture('consultation-timing-sheet');

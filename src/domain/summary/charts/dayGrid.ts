@@ -9,7 +9,7 @@ import { drawHourLines, getMinuteX, listHourLabels, type TimeAxisLayout } from '
 /** Keeps an off period of a few minutes visible. */
 const MIN_BAND_WIDTH = 1.5;
 
-export interface DayGridLayout extends TimeAxisLayout {
+interface DayGridLayout extends TimeAxisLayout {
   trackHeight: number;
   rowGap: number;
   symbolRadius: number;
