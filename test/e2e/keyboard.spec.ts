@@ -3,6 +3,9 @@ import { createSampleRecords } from './support/sampleRecords';
 
 const MAX_TAB_PRESSES = 60;
 
+// Reanimated reports the setting in a development build.
+test.use({ expectedConsoleMessage: /Reduced motion setting is enabled/ });
+
 /** Moves the focus to a control with Tab alone, and presses Enter. */
 async function activateByKeyboard(app, name) {
   const control = await app.getControl(name).elementHandle();
