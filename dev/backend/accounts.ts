@@ -2,15 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
 
+import { createAccount } from '../../functions/src/accounts/createAccount';
+import { findAccountByEmail } from '../../functions/src/accounts/findAccount';
+import type { FirebaseConnection } from '../../src/adapters/firebase/connection';
+import type { AccountIdentity } from '../../src/types/auth';
 import { adminAuth, adminFirestore } from './admin';
 import { createEmulatorConnection } from './emulatorConnection';
 import { createMemorySecretStore } from './memorySecretStore';
-import { createAccount } from '../../functions/src/accounts/createAccount';
-import { findAccountByEmail } from '../../functions/src/accounts/findAccount';
-import { getCollection } from '../../functions/src/collections';
-import { computeHash } from '../../functions/src/hashing';
-import type { FirebaseConnection } from '../../src/adapters/firebase/connection';
-import type { AccountIdentity } from '../../src/types/auth';
 
 /** Creates an account with the server's own code, or returns the one that `email` already has. */
 export async function provisionAccount(owner: {
@@ -23,13 +21,6 @@ export async function provisionAccount(owner: {
   if (!account) throw new Error(`No account exists for ${email} after its creation.`);
   const { userId, accountId, displayName } = account;
   return { userId, accountId, displayName };
-}
-
-/** Clears the rate limits of `email`, so that it can sign in again within a minute. */
-export async function resetSignInLimits(email: string): Promise<void> {
-  await getCollection(adminFirestore, 'signInLimits')
-    .doc(computeHash(email.toLowerCase()))
-    .delete();
 }
 
 /** Returns a signed-out connection for Node that shares no state with any other. */

@@ -1,12 +1,12 @@
 import { browserLocalPersistence, connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 
-import { getFunctionsUrl, getServiceUrl, LOOPBACK_HOST, PORTS, PROJECT_ID } from './addresses';
 import {
   createFirebaseConnection,
   type ConnectionOptions,
   type FirebaseConnection,
 } from '../../src/adapters/firebase/connection';
+import { getFunctionsUrl, getServiceUrl, LOOPBACK_HOST, PORTS, PROJECT_ID } from './addresses';
 
 interface EmulatorOptions extends Omit<ConnectionOptions, 'settings' | 'configureServices'> {
   host?: string;

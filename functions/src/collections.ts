@@ -35,7 +35,7 @@ export interface AttemptDocument {
 }
 
 /** Epoch milliseconds of recent events for one e-mail address or one caller address. */
-export interface LimitDocument {
+interface LimitDocument {
   requestTimes?: number[];
   wrongCodeTimes?: number[];
   expiresAt: Timestamp;

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, test } from './support/fixtures';
-import { openHostedPage, submitHostedForm } from './support/hostedSignIn';
 import { provisionAccount } from '../../dev/backend/accounts';
 import { listMail, readSignInCode } from '../../dev/backend/inbox';
+import { expect, test } from './support/fixtures';
+import { openHostedPage, submitHostedForm } from './support/hostedSignIn';
 
 test('sign-in resumes at the code after the tab and the app were closed', async ({ app }) => {
   const email = `${randomUUID()}@example.com`;

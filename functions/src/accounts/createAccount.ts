@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
-import { generateAccountId } from './accountId';
 import { getCollection } from '../collections';
 import { computeHash } from '../hashing';
+import { generateAccountId } from './accountId';
 
 const ALREADY_EXISTS_STATUS = 6;
 

@@ -1,9 +1,9 @@
 import type { DecodedIdToken } from 'firebase-admin/auth';
 import { HttpsError } from 'firebase-functions/https';
 
-import { eraseAccount } from './eraseAccount';
 import { logFailure } from '../logFailure';
 import type { AccountServices } from '../services';
+import { eraseAccount } from './eraseAccount';
 
 type CallerToken = Pick<DecodedIdToken, 'uid' | 'auth_time'>;
 

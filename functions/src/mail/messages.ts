@@ -1,7 +1,7 @@
 // Anyone can cause these messages to be sent to any address, so none includes user input.
 
-import type { MailContent } from './mailer';
 import { CODE_LIFETIME_MINUTES } from '../signIn/limits';
+import type { MailContent } from './mailer';
 
 export function composeCodeMail(code: string): MailContent {
   const groupedCode = `${code.slice(0, 4)} ${code.slice(4)}`;

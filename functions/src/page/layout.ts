@@ -2,9 +2,9 @@ import { createHash } from 'node:crypto';
 
 import escapeHtml from 'escape-html';
 
-import { STYLESHEET } from './stylesheet';
 import { BASE_POLICY, createResponse, type HttpResponse } from '../http';
 import type { AuthorizationRequest } from '../signIn/authorizationRequest';
+import { STYLESHEET } from './stylesheet';
 
 const STYLESHEET_HASH = createHash('sha256').update(STYLESHEET).digest('base64');
 const BRAND_MARK_PATH = [

@@ -1,5 +1,9 @@
 import escapeHtml from 'escape-html';
 
+import type { Applicant } from '../collections';
+import type { HttpResponse } from '../http';
+import type { AuthorizationRequest } from '../signIn/authorizationRequest';
+import { CODE_LIFETIME_MINUTES } from '../signIn/limits';
 import {
   renderField,
   renderForm,
@@ -8,10 +12,6 @@ import {
   type FormState,
 } from './controls';
 import { renderPage } from './layout';
-import type { Applicant } from '../collections';
-import type { HttpResponse } from '../http';
-import type { AuthorizationRequest } from '../signIn/authorizationRequest';
-import { CODE_LIFETIME_MINUTES } from '../signIn/limits';
 
 const IDENTIFY_PAGES = {
   'sign-in': {

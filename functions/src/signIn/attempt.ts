@@ -1,9 +1,9 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { AuthorizationRequest } from './authorizationRequest';
-import { CODE_LIFETIME_MINUTES, MINUTE_MS } from './limits';
 import { getCollection, type AttemptDocument } from '../collections';
 import { computeHash, computeKeyedHash } from '../hashing';
+import type { AuthorizationRequest } from './authorizationRequest';
+import { CODE_LIFETIME_MINUTES, MINUTE_MS } from './limits';
 
 /** The document ID excludes `mode`, which the user can change on the page. */
 export function getAttemptRef(firestore: Firestore, request: AuthorizationRequest) {

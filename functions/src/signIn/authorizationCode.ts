@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { getAttemptRef } from './attempt';
-import type { AuthorizationRequest } from './authorizationRequest';
-import { AUTHORIZATION_CODE_LIFETIME_MS } from './limits';
 import { findAccountByUserId } from '../accounts/findAccount';
 import { getCollection } from '../collections';
 import { areSecretsEqual, computeHash, computeKeyedHash } from '../hashing';
 import type { SignInServices } from '../services';
+import { getAttemptRef } from './attempt';
+import type { AuthorizationRequest } from './authorizationRequest';
+import { AUTHORIZATION_CODE_LIFETIME_MS } from './limits';
 
 const tokenRequestSchema = z.object({
   code: z.string().regex(/^[\w-]{43}\.[\w-]{43}$/),

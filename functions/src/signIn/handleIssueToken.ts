@@ -1,7 +1,3 @@
-import { exchangeAuthorizationCode } from './authorizationCode';
-import { parseAuthorizationRequest } from './authorizationRequest';
-import { getCallerAddress } from './callerAddress';
-import { resendCode, showCurrentStep, submitApplicant, submitCode } from './steps';
 import {
   createJsonResponse,
   createResponse,
@@ -13,6 +9,10 @@ import { logFailure } from '../logFailure';
 import { serveFont } from '../page/fonts';
 import { renderErrorPage } from '../page/pages';
 import type { SignInServices } from '../services';
+import { exchangeAuthorizationCode } from './authorizationCode';
+import { parseAuthorizationRequest } from './authorizationRequest';
+import { getCallerAddress } from './callerAddress';
+import { resendCode, showCurrentStep, submitApplicant, submitCode } from './steps';
 
 const MAX_BODY_BYTES = 8192;
 

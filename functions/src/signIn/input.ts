@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { CODE_LENGTH } from './limits';
 import { parseAccountId } from '../accounts/accountId';
 import type { Applicant } from '../collections';
+import { CODE_LENGTH } from './limits';
 
 const MAX_NAME_LENGTH = 80;
 const MAX_EMAIL_LENGTH = 254;

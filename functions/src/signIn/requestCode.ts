@@ -1,10 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { computeCodeHash, getAttemptRef, readAttempt } from './attempt';
-import type { AuthorizationRequest } from './authorizationRequest';
-import { CODE_LENGTH, getDocumentExpiry } from './limits';
-import { releaseAttempt, reserveAttempt } from './reserveAttempt';
 import { findAccountByAccountId, findAccountByEmail } from '../accounts/findAccount';
 import type { Applicant, AttemptDocument } from '../collections';
 import { computeHash } from '../hashing';
@@ -12,6 +8,10 @@ import { logFailure } from '../logFailure';
 import type { Mailer } from '../mail/mailer';
 import { composeCodeMail, NO_ACCOUNT_MAIL } from '../mail/messages';
 import type { SignInServices } from '../services';
+import { computeCodeHash, getAttemptRef, readAttempt } from './attempt';
+import type { AuthorizationRequest } from './authorizationRequest';
+import { CODE_LENGTH, getDocumentExpiry } from './limits';
+import { releaseAttempt, reserveAttempt } from './reserveAttempt';
 
 /** An unknown account ID causes no mail. This minimum hides the shorter response time. */
 const ACCOUNT_ID_RESPONSE_MS = 2500;

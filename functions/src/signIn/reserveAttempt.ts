@@ -1,5 +1,8 @@
 import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
 
+import { getCollection, type AttemptDocument } from '../collections';
+import { computeKeyedHash } from '../hashing';
+import type { SignInServices } from '../services';
 import {
   appendTime,
   getRetryDelay,
@@ -8,9 +11,6 @@ import {
   MAILS_PER_MINUTE,
   WRONG_CODES_PER_DAY,
 } from './limits';
-import { getCollection, type AttemptDocument } from '../collections';
-import { computeKeyedHash } from '../hashing';
-import type { SignInServices } from '../services';
 
 type Reservation =
   { status: 'reserved' | 'duplicate' } | { status: 'limited'; retryDelayMs: number };

@@ -1,10 +1,10 @@
-import type { VerifiedCode } from './verifyCode';
 import { createAccount } from '../accounts/createAccount';
 import { eraseAccount } from '../accounts/eraseAccount';
 import { findAccountByEmail, type Account } from '../accounts/findAccount';
 import { logFailure } from '../logFailure';
 import { composeAccountIdMail } from '../mail/messages';
 import type { SignInServices } from '../services';
+import type { VerifiedCode } from './verifyCode';
 
 /**
  * Returns the account of a verified address, after creating it if the applicant asked for one.

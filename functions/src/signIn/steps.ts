@@ -1,13 +1,5 @@
 import { z } from 'zod';
 
-import { isCodeExpired, readAttempt } from './attempt';
-import { issueAuthorizationCode } from './authorizationCode';
-import type { AuthorizationRequest } from './authorizationRequest';
-import { APPLICANT_FORMS, parseCode } from './input';
-import { CODE_LENGTH } from './limits';
-import { requestCode } from './requestCode';
-import { resolveAccount } from './resolveAccount';
-import { verifyCode } from './verifyCode';
 import type { Applicant } from '../collections';
 import { createResponse, type FormValues, type HttpResponse } from '../http';
 import { describeCodeRejection, describeCodeRequest } from '../page/notices';
@@ -18,6 +10,14 @@ import {
   renderIdentifyPage,
 } from '../page/pages';
 import type { SignInServices } from '../services';
+import { isCodeExpired, readAttempt } from './attempt';
+import { issueAuthorizationCode } from './authorizationCode';
+import type { AuthorizationRequest } from './authorizationRequest';
+import { APPLICANT_FORMS, parseCode } from './input';
+import { CODE_LENGTH } from './limits';
+import { requestCode } from './requestCode';
+import { resolveAccount } from './resolveAccount';
+import { verifyCode } from './verifyCode';
 
 interface Submission {
   request: AuthorizationRequest;

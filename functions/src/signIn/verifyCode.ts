@@ -1,3 +1,6 @@
+import { getCollection, type AttemptDocument } from '../collections';
+import { areSecretsEqual } from '../hashing';
+import type { SignInServices } from '../services';
 import { computeCodeHash, getAttemptRef, isCodeExpired } from './attempt';
 import type { AuthorizationRequest } from './authorizationRequest';
 import {
@@ -7,9 +10,6 @@ import {
   MAX_TRIES_PER_CODE,
   WRONG_CODES_PER_DAY,
 } from './limits';
-import { getCollection, type AttemptDocument } from '../collections';
-import { areSecretsEqual } from '../hashing';
-import type { SignInServices } from '../services';
 
 export type CodeRejection =
   | { status: 'wrong'; remainingTries: number }

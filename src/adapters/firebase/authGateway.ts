@@ -3,10 +3,10 @@ import { signInWithCustomToken } from 'firebase/auth';
 import pTimeout, { TimeoutError } from 'p-timeout';
 import { z } from 'zod';
 
+import type { AuthGateway, SignInMode, SignInResult } from '../../types/auth';
 import type { FirebaseConnection } from './connection';
 import { clearAuthRequest, loadAuthRequest } from './pendingAuthRequest';
 import { requestAccountDeletion } from './requestAccountDeletion';
-import type { AuthGateway, SignInMode, SignInResult } from '../../types/auth';
 
 /** Allows for a cold start of the function. */
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -89,10 +89,8 @@ export function createAuthGateway(
         return { status: isNetworkError(error) ? 'unreachable' : 'refused' };
       }
     },
-    signOut: async () => {
-      await connection.clearSession();
-      await clearAuthRequest(secrets);
-    },
+    // Keeps the unfinished request, because every signed-out launch calls this.
+    signOut: () => connection.clearSession(),
     deleteAccount: (userId) => requestAccountDeletion(connection, userId),
   };
 }

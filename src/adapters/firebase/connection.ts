@@ -8,8 +8,8 @@ import {
 import { getFirestore, type Firestore } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 
-import { createClosableSecretStore, type ClosableSecretStore } from './closableSecretStore';
 import type { SecretStore } from '../../types/storage';
+import { createClosableSecretStore, type ClosableSecretStore } from './closableSecretStore';
 
 export interface FirebaseSettings {
   apiKey: string;

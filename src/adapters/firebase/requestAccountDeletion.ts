@@ -2,9 +2,9 @@ import { FirebaseError } from 'firebase/app';
 import { httpsCallableFromURL } from 'firebase/functions';
 import pTimeout from 'p-timeout';
 
+import type { AuthGateway } from '../../types/auth';
 import { fetchAccountStatus } from './accountStatus';
 import type { FirebaseConnection } from './connection';
-import type { AuthGateway } from '../../types/auth';
 
 const STATUS_TIMEOUT_MS = 20_000;
 /** The server continues after this timeout, and a retry completes whatever remains. */

@@ -1,5 +1,5 @@
-import { createPatient, createSignInServer, generateEmail } from './support/signInServer';
 import { generateAccountId } from '../../../functions/src/accounts/accountId';
+import { createPatient, createSignInServer, generateEmail } from './support/signInServer';
 
 jest.mock('../../../functions/src/logFailure');
 

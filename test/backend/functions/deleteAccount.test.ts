@@ -1,4 +1,3 @@
-import { createPatient, createSignInServer } from './support/signInServer';
 import {
   createNodeConnection,
   provisionAccount,
@@ -12,6 +11,7 @@ import { computeHash } from '../../../functions/src/hashing';
 import { fetchAccountStatus } from '../../../src/adapters/firebase/accountStatus';
 import { createRemoteStore } from '../../../src/adapters/firebase/remoteStore';
 import { requestAccountDeletion } from '../../../src/adapters/firebase/requestAccountDeletion';
+import { createPatient, createSignInServer } from './support/signInServer';
 
 jest.mock('../../../functions/src/logFailure');
 

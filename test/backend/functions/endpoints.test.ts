@@ -2,11 +2,11 @@
 
 import { signInWithCustomToken } from 'firebase/auth';
 
-import { createAuthorizationQuery, createPatient } from './support/signInServer';
 import { createNodeConnection } from '../../../dev/backend/accounts';
 import { getFunctionsUrl } from '../../../dev/backend/addresses';
 import { readSignInCode } from '../../../dev/backend/inbox';
 import { fetchAccountStatus } from '../../../src/adapters/firebase/accountStatus';
+import { createAuthorizationQuery, createPatient } from './support/signInServer';
 
 const ISSUE_TOKEN_URL = `${getFunctionsUrl()}/issueToken`;
 

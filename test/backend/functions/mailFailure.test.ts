@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
-import { createPatient, createSignInServer, generateEmail } from './support/signInServer';
 import { LOOPBACK_HOST, PORTS } from '../../../dev/backend/addresses';
 import { createMailer } from '../../../functions/src/mail/mailer';
+import { createPatient, createSignInServer, generateEmail } from './support/signInServer';
 
 jest.mock('../../../functions/src/logFailure');
 

@@ -1,12 +1,12 @@
+import { signInNewConnection } from '../../../dev/backend/accounts';
+import { HOUR_MS, MINUTE_MS } from '../../../functions/src/signIn/limits';
+import { fetchAccountStatus } from '../../../src/adapters/firebase/accountStatus';
 import {
   createPatient,
   createSignInServer,
   deriveWrongCode,
   generateEmail,
 } from './support/signInServer';
-import { signInNewConnection } from '../../../dev/backend/accounts';
-import { HOUR_MS, MINUTE_MS } from '../../../functions/src/signIn/limits';
-import { fetchAccountStatus } from '../../../src/adapters/firebase/accountStatus';
 
 let server;
 let patient;

@@ -1,3 +1,7 @@
+import { adminFirestore } from '../../../dev/backend/admin';
+import { findAccountByEmail } from '../../../functions/src/accounts/findAccount';
+import { HOUR_MS } from '../../../functions/src/signIn/limits';
+import { profileSchema } from '../../../src/domain/records/profile';
 import {
   createPatient,
   createSignInServer,
@@ -5,10 +9,6 @@ import {
   generateEmail,
   getAuthorizationCode,
 } from './support/signInServer';
-import { adminFirestore } from '../../../dev/backend/admin';
-import { findAccountByEmail } from '../../../functions/src/accounts/findAccount';
-import { HOUR_MS } from '../../../functions/src/signIn/limits';
-import { profileSchema } from '../../../src/domain/records/profile';
 
 let server;
 let email;

@@ -1,12 +1,12 @@
+import { adminFirestore } from '../../../dev/backend/admin';
+import { readAttempt } from '../../../functions/src/signIn/attempt';
+import { MINUTE_MS } from '../../../functions/src/signIn/limits';
 import {
   createPatient,
   createSignInServer,
   deriveWrongCode,
   getAuthorizationCode,
 } from './support/signInServer';
-import { adminFirestore } from '../../../dev/backend/admin';
-import { readAttempt } from '../../../functions/src/signIn/attempt';
-import { MINUTE_MS } from '../../../functions/src/signIn/limits';
 
 jest.mock('../../../functions/src/logFailure');
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { collectionGroup, deleteDoc, doc, getDoc, getDocs, query, where } from 'firebase/firestore';
 
+import { ENTITY_NAMES } from '../../../src/domain/records/entities';
 import {
   createClient,
   createOwner,
@@ -11,7 +12,6 @@ import {
   runAsServer,
   writeDocument,
 } from './support/environment';
-import { ENTITY_NAMES } from '../../../src/domain/records/entities';
 
 const SUBCOLLECTIONS = ENTITY_NAMES.filter((entity) => entity !== 'profile');
 const SERVER_COLLECTIONS = ['accountIds', 'accountEmails', 'signInAttempts', 'signInLimits'];

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
+import { createTombstone, ENTITIES, ENTITY_NAMES } from '../../../src/domain/records/entities';
+import { MAX_OFF_PERIOD_MS } from '../../../src/domain/records/events';
 import { createOwner, registerRulesEnvironment } from './support/environment';
 import { repeatValue } from './support/maximalRecords';
 import { createRecordArbitrary, listFields, replaceField } from './support/schemaCases';
-import { createTombstone, ENTITIES, ENTITY_NAMES } from '../../../src/domain/records/entities';
-import { MAX_OFF_PERIOD_MS } from '../../../src/domain/records/events';
 
 /** The rules compare these with the path or the stored copy, which a schema cannot do. */
 const CONTEXTUAL_FIELDS = ['id', 'userId', 'updatedAt', 'accountSubject', 'createdAt'];

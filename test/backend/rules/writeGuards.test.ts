@@ -1,5 +1,7 @@
 import { deleteDoc, doc, setDoc, Timestamp, updateDoc } from 'firebase/firestore';
 
+import { ENTITY_NAMES } from '../../../src/domain/records/entities';
+import { EMPTY_EVENTS } from '../../../src/domain/records/events';
 import {
   createOwner,
   getRecordPath,
@@ -8,8 +10,6 @@ import {
   runAsServer,
 } from './support/environment';
 import { listFields, replaceField } from './support/schemaCases';
-import { ENTITY_NAMES } from '../../../src/domain/records/entities';
-import { EMPTY_EVENTS } from '../../../src/domain/records/events';
 
 registerRulesEnvironment();
 

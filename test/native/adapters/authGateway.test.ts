@@ -151,10 +151,11 @@ describe('signIn', () => {
     });
   });
 
-  test('reopens the same page after a cancellation and a relaunch', async () => {
+  test('reopens the same page after a cancellation and a signed-out relaunch', async () => {
     openAuthSessionAsync.mockResolvedValueOnce({ type: 'dismiss' });
     await gateway.signIn('sign-in');
     await relaunchAdapters();
+    await gateway.signOut();
     await gateway.signIn('sign-in');
     expect(getPageQuery(1).toString()).toBe(getPageQuery(0).toString());
   });

@@ -4,8 +4,8 @@ import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
 
-import { buildMaximalRecord } from './maximalRecords';
 import { LOOPBACK_HOST, PORTS } from '../../../../dev/backend/addresses';
+import { buildMaximalRecord } from './maximalRecords';
 
 let environment;
 
