@@ -15,7 +15,7 @@ import type { ValueStore } from './valueStore';
 const SEGMENT_CAPACITY = 100;
 
 /** The result of each attempted upload by item ID: its error, or `null` if the item is done. */
-export type UploadResults = ReadonlyMap<string, string | null>;
+type UploadResults = ReadonlyMap<string, string | null>;
 
 function getItemKey(item: OutboxItem): string {
   return getRecordKey(getItemChange(item));

@@ -1,7 +1,7 @@
 import type { KeyValueStore } from '../types/storage';
 import { createChunkedStorage } from './chunkedStorage';
 
-export type ReadResult<Data> =
+type ReadResult<Data> =
   { status: 'absent' } | { status: 'intact'; data: Data } | { status: 'damaged'; text: string };
 
 /** Returns `data` as its type, or throws. */

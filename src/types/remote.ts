@@ -1,7 +1,7 @@
 import type { EntityName, EntityRecord } from '../domain/records/entities';
 
 /** `denied` covers a stale write, a repeated write and an invalid write alike. */
-export type RemoteErrorCode = 'unreachable' | 'denied' | 'sign-in-required' | 'account-deleted';
+type RemoteErrorCode = 'unreachable' | 'denied' | 'sign-in-required' | 'account-deleted';
 
 export class RemoteError extends Error {
   readonly code: RemoteErrorCode;

@@ -29,9 +29,10 @@ async function pullCollection(context: SyncContext, entity: CollectionName): Pro
 
 async function pullProfile(context: SyncContext): Promise<void> {
   const { remote, userId } = context;
+  // A deletion that stopped part-way leaves the profile, but not a complete backup.
+  await throwIfAccountDeleted(context);
   const document = await remote.readDocument(userId, 'profile', userId);
   if (document) await storeDocuments(context, 'profile', [document]);
-  else await throwIfAccountDeleted(context);
 }
 
 export function pullChanges(context: SyncContext, entities: readonly EntityName[]): Promise<void> {

@@ -79,6 +79,14 @@ test('a sign-in that the server has ended is not taken for a deletion', async ()
   expect(await syncAndGetState()).toMatchObject({ blocker: 'sign-in-required', pendingCount: 1 });
 });
 
+test('a deletion that stopped part-way is reported although nothing is queued', async () => {
+  await phone.sync.syncNow();
+
+  await adminFirestore.doc(`accounts/${phone.userId}`).update({ status: 'deleting' });
+
+  expect(await syncAndGetState()).toMatchObject({ blocker: 'account-deleted', pendingCount: 0 });
+});
+
 describe('after another phone deleted the account', () => {
   beforeEach(async () => {
     await requestAccountDeletion(await signInNewConnection(phone.userId), phone.userId);

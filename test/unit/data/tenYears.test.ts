@@ -101,13 +101,13 @@ describe('a diary of ten years', () => {
     expect(usage.callCount).toBe(1);
   });
 
-  test('pulls with nine reads when nothing is new', async () => {
+  test('pulls with ten reads when nothing is new', async () => {
     const { remote, usage } = createMeteredRemote(tenYears.server.remote);
     Object.assign(tenYears.remote, remote);
 
     await tenYears.sync.syncNow();
 
-    expect(usage).toEqual({ readCount: 9, writeCount: 0 });
+    expect(usage).toEqual({ readCount: 10, writeCount: 0 });
   });
 });
 

@@ -45,7 +45,7 @@ test.each([0, 5])(
 
     await phone.sync.syncNow();
 
-    expect(usage.readCount).toBe(10);
+    expect(usage.readCount).toBe(11);
   },
 );
 
