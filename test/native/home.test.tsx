@@ -105,6 +105,18 @@ describe('the dose sheet', () => {
     expect(screen.getByText(/That time is in the future/)).toBeOnTheScreen();
   });
 
+  test('keeps the chosen time after a failed save', async () => {
+    const { platform } = await renderHome('09:30');
+    await pressControl('Took dose');
+    await pressControl('Other time');
+    await pressControl('30 min ago');
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    jest.spyOn(platform.storage, 'setMany').mockRejectedValueOnce(new Error('Disk is full'));
+    await pressControl(/^Log Levodopa/);
+    await pressControl('Try again');
+    expectTimelineRow('09:00', 'Levodopa 100 mg');
+  });
+
   test('logs another amount', async () => {
     await renderHome('09:00');
     await pressControl('Took dose');

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { useRecentEvents } from '../../hooks/useRecentEvents';
 import { QueryStatus } from '../common/QueryStatus';
@@ -7,7 +7,8 @@ import { DoseSheet } from './DoseSheet';
 import { MainButton } from './MainButton';
 
 function DoseSheetLoader({ onClose }: { onClose: () => void }) {
-  const query = useRecentEvents();
+  // Deferred, so that a log closes the sheet without re-rendering it first.
+  const query = useDeferredValue(useRecentEvents());
   if (query.status === 'ready') return <DoseSheet events={query.events} onClose={onClose} />;
   // Presenting nothing while loading avoids replacing one native modal with another.
   if (query.status === 'loading') return null;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { useCommandContext } from '../../contexts/AccountContext';
 import type { Round } from '../../domain/adherence/rounds';
@@ -13,7 +13,7 @@ import { createRoundRequest, logDoses, logRound } from '../../services/commands/
 import { Sheet } from '../common/Sheet';
 import { DoseList } from './DoseList';
 import { DoseOptions } from './DoseOptions';
-import { DuplicateAnswers } from './DuplicateAnswers';
+import { DoseQuestionBody } from './DoseQuestionBody';
 import { NoMedications } from './NoMedications';
 import { TimeChooser } from './TimeChooser';
 import { useDoseLogger } from './useDoseLogger';
@@ -27,11 +27,11 @@ interface DoseSheetProps {
 }
 
 /** Every step returns a `Sheet` as its root, so one native modal stays presented throughout. */
-export function DoseSheet({ events, onClose }: DoseSheetProps) {
+export const DoseSheet = memo(function DoseSheet({ events, onClose }: DoseSheetProps) {
   const context = useCommandContext();
   const { clock } = context;
   const schedule = useDoseSchedule(events);
-  const { submitCommand, duplicateQuestion } = useDoseLogger(onClose);
+  const { submitCommand, question } = useDoseLogger(onClose);
   const [takenAt, setTakenAt] = useState<Instant>();
   const [isChoosingTime, setIsChoosingTime] = useState(false);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -64,10 +64,10 @@ export function DoseSheet({ events, onClose }: DoseSheetProps) {
     return null;
   }
 
-  if (duplicateQuestion) {
+  if (question) {
     return (
-      <Sheet title={duplicateQuestion.refusal.message} onClose={duplicateQuestion.cancel}>
-        <DuplicateAnswers question={duplicateQuestion} doseLogs={schedule.doseLogs} />
+      <Sheet title={question.title} onClose={question.onCancel}>
+        <DoseQuestionBody question={question} doseLogs={schedule.doseLogs} />
       </Sheet>
     );
   }
@@ -116,4 +116,4 @@ export function DoseSheet({ events, onClose }: DoseSheetProps) {
       )}
     </Sheet>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/layout';
 import { GOLD_GRADIENT, ON_GOLD, type Palette } from '../../constants/palette';
@@ -53,7 +53,11 @@ export function MainButton({ variant, label, hint, icon, children, onPress }: Ma
       style={[styles.button, surface, { height }]}
     >
       {variant === 'dose' && <GoldFill borderRadius={RADIUS.card} />}
-      {icon && <Icon name={icon} size={36} color={color} />}
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} size={36} color={color} />
+        </View>
+      )}
       <AppText variant="title" color={color} maxScale={1.5} centered>
         {label}
       </AppText>
@@ -70,4 +74,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.card,
   },
+  icon: { height: 40, justifyContent: 'center' },
 });

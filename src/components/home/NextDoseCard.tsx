@@ -1,3 +1,5 @@
+import { memo, useDeferredValue } from 'react';
+
 import { findFeaturedRound } from '../../domain/doses/featuredRound';
 import { findLastTakenDose } from '../../domain/doses/lastLogged';
 import type { DiaryEvents } from '../../domain/records/events';
@@ -20,7 +22,7 @@ function LastDoseText({ schedule: { doseLogs, today } }: { schedule: DoseSchedul
   );
 }
 
-function NextDoseContent({ events }: { events: DiaryEvents }) {
+const NextDoseContent = memo(function NextDoseContent({ events }: { events: DiaryEvents }) {
   const schedule = useDoseSchedule(events);
   const featured = findFeaturedRound(schedule.rounds, schedule.now);
   if (featured) {
@@ -52,9 +54,10 @@ function NextDoseContent({ events }: { events: DiaryEvents }) {
       <LastDoseText schedule={schedule} />
     </Card>
   );
-}
+});
 
+/** Dose matching is deferred, so that it never delays the confirmation of a log. */
 export function NextDoseCard() {
-  const query = useRecentEvents();
+  const query = useDeferredValue(useRecentEvents());
   return query.status === 'ready' ? <NextDoseContent events={query.events} /> : null;
 }

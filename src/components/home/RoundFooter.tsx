@@ -10,7 +10,7 @@ import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Sheet } from '../common/Sheet';
-import { DuplicateAnswers } from './DuplicateAnswers';
+import { DoseQuestionBody } from './DoseQuestionBody';
 import { formatRoundAction, formatRoundTime } from './roundText';
 import { useDoseLogger } from './useDoseLogger';
 import type { DoseSchedule } from './useDoseSchedule';
@@ -23,7 +23,7 @@ interface LogRoundButtonProps {
 
 function LogRoundButton({ round, schedule, minHeight }: LogRoundButtonProps) {
   const context = useCommandContext();
-  const { submitCommand, duplicateQuestion } = useDoseLogger();
+  const { submitCommand, question } = useDoseLogger();
 
   function logWholeRound() {
     const request = createRoundRequest(round);
@@ -38,9 +38,9 @@ function LogRoundButton({ round, schedule, minHeight }: LogRoundButtonProps) {
         onPress={logWholeRound}
         style={{ minHeight }}
       />
-      {duplicateQuestion && (
-        <Sheet title={duplicateQuestion.refusal.message} onClose={duplicateQuestion.cancel}>
-          <DuplicateAnswers question={duplicateQuestion} doseLogs={schedule.doseLogs} />
+      {question && (
+        <Sheet title={question.title} onClose={question.onCancel}>
+          <DoseQuestionBody question={question} doseLogs={schedule.doseLogs} />
         </Sheet>
       )}
     </>
@@ -63,7 +63,7 @@ export function RoundFooter({ featured, schedule }: RoundFooterProps) {
   const { nextRound } = featured;
   return (
     <View style={[styles.logged, { minHeight, backgroundColor: palette.goldTint }]}>
-      {!isCompact && <Icon name="checkmark-circle" color={palette.gold} />}
+      {!isCompact && <Icon name="time-outline" color={palette.gold} />}
       <AppText variant="label" maxScale={1.7} centered>
         {nextRound ? `Next dose ${formatRoundTime(nextRound, schedule.today)}` : 'All logged'}
       </AppText>

@@ -7,38 +7,45 @@ import type { LogReceipt } from '../../services/commands/logReceipt';
 
 type DoseCommand = (allowDuplicate: boolean) => Promise<Result<LogReceipt>>;
 
-export interface DuplicateQuestion {
+/** A refused command that waits for the user's answer. */
+export interface DoseQuestion {
+  title: string;
   refusal: Refusal;
-  confirm: () => Promise<void>;
-  cancel: () => void;
+  onRetry: () => Promise<void>;
+  onCancel: () => void;
 }
 
 interface DoseLogger {
   submitCommand: (command: DoseCommand) => Promise<void>;
-  duplicateQuestion: DuplicateQuestion | null;
+  question: DoseQuestion | null;
 }
 
-/** Runs a dose command and shows its result. A duplicate is held until the user answers. */
-export function useDoseLogger(onFinish?: () => void): DoseLogger {
+/** Runs a dose command. A refusal becomes a question, so the chosen time and amount are kept. */
+export function useDoseLogger(onLogged?: () => void): DoseLogger {
   const { feedback } = usePlatform();
   const showResult = useLogFeedback();
-  const [duplicateQuestion, setDuplicateQuestion] = useState<DuplicateQuestion | null>(null);
+  const [question, setQuestion] = useState<DoseQuestion | null>(null);
 
   async function runCommand(command: DoseCommand, allowDuplicate: boolean) {
     const result = await command(allowDuplicate);
-    if (!result.ok && result.refusal.code === 'duplicate') {
-      feedback.announce(result.refusal.message);
-      setDuplicateQuestion({
-        refusal: result.refusal,
-        confirm: () => runCommand(command, true),
-        cancel: () => setDuplicateQuestion(null),
-      });
+    if (result.ok) {
+      setQuestion(null);
+      onLogged?.();
+      showResult(result);
       return;
     }
-    setDuplicateQuestion(null);
-    onFinish?.();
-    showResult(result);
+
+    const { refusal } = result;
+    const isDuplicate = refusal.code === 'duplicate';
+    feedback.vibrate('error');
+    feedback.announce(refusal.message);
+    setQuestion({
+      title: isDuplicate ? refusal.message : 'Not logged',
+      refusal,
+      onRetry: () => runCommand(command, allowDuplicate || isDuplicate),
+      onCancel: () => setQuestion(null),
+    });
   }
 
-  return { submitCommand: (command) => runCommand(command, false), duplicateQuestion };
+  return { submitCommand: (command) => runCommand(command, false), question };
 }

@@ -1,5 +1,5 @@
-import { getRoundsRange, listRounds, type Round } from '../../domain/adherence/rounds';
 import { getMatchingRange } from '../../domain/adherence/matchDoses';
+import { getRoundsRange, listRounds, type Round } from '../../domain/adherence/rounds';
 import { checkDuplicateDose } from '../../domain/doses/checkDose';
 import type { DoseLog } from '../../domain/records/events';
 import { createFailure, createSuccess, type Refusal, type Result } from '../../domain/refusal';
