@@ -30,7 +30,7 @@ const SECTIONS = [
     title: 'Your choices',
     paragraphs: [
       'Export gives you a copy of your records. Sign out clears this phone and keeps your backup.',
-      'Deleting a record removes its words from your backup. Its type, times and numbers stay until you delete your account.',
+      'Deleting a record removes its words from your backup. Its type, times and numbers stay until you delete your account. Logged doses keep a deleted medication’s name.',
       'Delete account removes your backup and clears this phone. Another phone keeps its copy until you clear it there.',
     ],
   },
