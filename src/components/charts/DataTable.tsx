@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
   table: { gap: SPACE.sm },
   row: { paddingTop: SPACE.sm, borderTopWidth: 1 },
   columns: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  rowHeader: { flexGrow: 4 },
+  rowHeader: { flexGrow: 1.5 },
   value: { flexGrow: 1, textAlign: 'right' },
   pair: {
     flexDirection: 'row',

@@ -27,7 +27,7 @@ export function describeUnstatedDays({ days }: Summary): string {
 
 export function describeOtherDoses({ adherence }: Summary): string {
   const { unscheduledCount, skippedCount } = adherence.total;
-  return `Unscheduled doses: ${unscheduledCount}. Skipped: ${skippedCount}.`;
+  return `Unscheduled doses:\u00A0${unscheduledCount}. Skipped:\u00A0${skippedCount}.`;
 }
 
 export function describeTimingMedications({ timingSelection }: Summary): string {

@@ -1,7 +1,8 @@
 import { formatAmount } from '../labels';
+import { getRevisionDay, listCourses } from '../medications/courses';
 import { listRegimenDoses } from '../medications/regimen';
 import type { Medication, Regimen, ScheduleRevision } from '../records/medication';
-import { getDayKey, type DayKey, type DayRange } from '../time/calendar';
+import type { DayKey, DayRange } from '../time/calendar';
 
 export interface MedicationChange {
   day: DayKey;
@@ -9,10 +10,6 @@ export interface MedicationChange {
   kind: 'added' | 'started' | 'changed' | 'stopped' | 'restarted';
   /** What differs, for the kind `changed`. */
   differences: string[];
-}
-
-function getRevisionDay({ effectiveAt, offsetMinutes }: ScheduleRevision): DayKey {
-  return getDayKey(effectiveAt, offsetMinutes);
 }
 
 function getAmountsByTime(regimen: Regimen): Map<string, string> {
@@ -48,37 +45,31 @@ function listDifferences(before: Regimen, after: Regimen): string[] {
   return differences;
 }
 
-/** True for a medication that was stopped before its start date. */
-function wasNeverStarted({ scheduleHistory, endDate }: Medication): boolean {
-  if (endDate === null) return false;
-  return scheduleHistory.every(({ kind, startDate }) => kind === 'stopped' || startDate > endDate);
-}
-
-function listChanges({ name, startDate, scheduleHistory }: Medication): MedicationChange[] {
+function listChanges(medication: Medication): MedicationChange[] {
   const changes: MedicationChange[] = [];
   function addChange(day: DayKey, kind: MedicationChange['kind'], differences: string[] = []) {
-    changes.push({ day, name, kind, differences });
+    changes.push({ day, name: medication.name, kind, differences });
   }
 
   let previous: ScheduleRevision | undefined;
-  for (const [index, revision] of scheduleHistory.entries()) {
-    const day = getRevisionDay(revision);
-    if (revision.kind === 'stopped') {
-      addChange(day, 'stopped');
-      continue;
+  for (const { revisions, startDate, endDate } of listCourses(medication)) {
+    let hasStarted = false;
+    for (const revision of revisions) {
+      const editDay = getRevisionDay(revision);
+      const day = revision.kind === 'entered' || editDay < startDate ? startDate : editDay;
+      if (revision.kind === 'stopped' || (endDate !== null && day > endDate)) continue;
+
+      // The start date defaults to the day of entry, so that day may not be the start of treatment.
+      if (revision.kind === 'entered') addChange(day, day === editDay ? 'added' : 'started');
+      if (revision.kind === 'resumed') addChange(day, previous ? 'restarted' : 'started');
+
+      const isInUse = revision.kind === 'resumed' || editDay >= startDate;
+      const differences = previous && isInUse ? listDifferences(previous, revision) : [];
+      if (differences.length > 0) addChange(day, 'changed', differences);
+      previous = revision;
+      hasStarted = true;
     }
-    // The start date defaults to the day of entry, so that day may not be the start of treatment.
-    if (revision.kind === 'entered') addChange(startDate, startDate === day ? 'added' : 'started');
-    if (revision.kind === 'resumed') addChange(day, 'restarted');
-
-    const differences =
-      previous && previous.startDate <= day ? listDifferences(previous, revision) : [];
-    if (differences.length > 0) addChange(day, 'changed', differences);
-
-    const next = scheduleHistory[index + 1];
-    const isEndDateFinal = !next || next.kind === 'resumed';
-    if (revision.endDate !== null && isEndDateFinal) addChange(revision.endDate, 'stopped');
-    previous = revision;
+    if (hasStarted && endDate !== null) addChange(endDate, 'stopped');
   }
   return changes;
 }
@@ -89,7 +80,6 @@ export function listMedicationChanges(
   range: DayRange,
 ): MedicationChange[] {
   return medications
-    .filter((medication) => !wasNeverStarted(medication))
     .flatMap(listChanges)
     .filter(({ day }) => day >= range.from && day <= range.to)
     .sort((first, second) => Date.parse(first.day) - Date.parse(second.day));

@@ -1,5 +1,6 @@
+import { getRevisionDay, listEffectiveRevisions } from '../medications/courses';
 import type { Medication } from '../records/medication';
-import { getDayKey, type ClockTime, type DayKey } from '../time/calendar';
+import type { ClockTime, DayKey } from '../time/calendar';
 import type { SummaryDay } from './days';
 
 interface TypicalHour {
@@ -33,9 +34,9 @@ export function listTypicalHours(days: readonly SummaryDay[]): TypicalHour[] {
 }
 
 export function listScheduledTimes(medications: readonly Medication[], day: DayKey): ClockTime[] {
-  const times = medications.flatMap(({ scheduleHistory }) => {
-    const revision = scheduleHistory.findLast(
-      ({ effectiveAt, offsetMinutes }) => getDayKey(effectiveAt, offsetMinutes) <= day,
+  const times = medications.flatMap((medication) => {
+    const revision = listEffectiveRevisions(medication).findLast(
+      (candidate) => getRevisionDay(candidate) <= day,
     );
     if (!revision || revision.kind === 'stopped') return [];
     const isInForce = revision.startDate <= day && day <= (revision.endDate ?? day);
