@@ -1,13 +1,15 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useCommandContext } from '../../contexts/AccountContext';
 import { useToaster } from '../../contexts/ToastContext';
+import { pickChangedFields } from '../../domain/input/changedFields';
 import {
   createEmptyDraft,
   toMedicationDraft,
   type MedicationDraft,
 } from '../../domain/medications/draft';
-import { getMedicationStatus } from '../../domain/medications/status';
+import { getMedicationStatus, isExplicitlyStopped } from '../../domain/medications/status';
 import { TEXT_LIMITS } from '../../domain/records/limits';
 import type { Medication } from '../../domain/records/medication';
 import { useToday } from '../../hooks/useNow';
@@ -36,7 +38,7 @@ const STOP_TEXTS = {
 const RESUME_TEXTS = {
   label: 'Start again',
   question: 'Start it again?',
-  message: 'It returns to Home from now on, with the times shown here.',
+  message: 'It returns to Home from now on. The days since its end date count as a break.',
   confirmLabel: 'Yes, start again',
   successMessage: 'Started again',
 };
@@ -59,17 +61,28 @@ export function MedicationEditor({ medication, onSaved }: MedicationEditorProps)
   const context = useCommandContext();
   const toaster = useToaster();
   const today = useToday();
-  const form = useForm<MedicationDraft>({
-    defaultValues: medication ? toMedicationDraft(medication) : createEmptyDraft(today),
-  });
+  const [initialDraft] = useState(() =>
+    medication ? toMedicationDraft(medication) : createEmptyDraft(today),
+  );
+  const form = useForm<MedicationDraft>({ defaultValues: initialDraft });
   const { control } = form;
   const { isDirty } = form.formState;
   const isStopped = medication && getMedicationStatus(medication, today) === 'stopped';
+  const isMarkedStopped = medication && isExplicitlyStopped(medication);
+
+  function saveDraft(draft: MedicationDraft) {
+    if (!medication) return addMedication(context, draft);
+    const changes = pickChangedFields(initialDraft, draft);
+    return changeMedication(context, medication.id, {
+      ...toMedicationDraft(medication),
+      ...changes,
+    });
+  }
 
   /** Saves pending edits first, because the form closes afterwards. */
   async function toggleStopped(medicationId: string) {
     if (isDirty) {
-      const result = await changeMedication(context, medicationId, form.getValues());
+      const result = await saveDraft(form.getValues());
       if (!result.ok) return result;
     }
     return isStopped
@@ -86,9 +99,7 @@ export function MedicationEditor({ medication, onSaved }: MedicationEditorProps)
     <FormPage
       title={medication ? 'Edit medication' : 'New medication'}
       form={form}
-      onSubmit={(draft) =>
-        medication ? changeMedication(context, medication.id, draft) : addMedication(context, draft)
-      }
+      onSubmit={saveDraft}
       onSaved={(saved) => {
         toaster.showSuccess('Medication saved');
         onSaved(saved);
@@ -99,8 +110,8 @@ export function MedicationEditor({ medication, onSaved }: MedicationEditorProps)
         <Notice
           text={
             isStopped
-              ? 'This medication is stopped. Start again is at the end of this page.'
-              : 'Changes apply from now on. Earlier days stay as they were.'
+              ? 'This medication is stopped. Below, you can correct its end date or start it again.'
+              : 'New times and amounts apply from now on. Earlier days keep theirs.'
           }
         />
       )}
@@ -123,18 +134,21 @@ export function MedicationEditor({ medication, onSaved }: MedicationEditorProps)
       />
       <DosageFormField control={control} />
       <ScheduleFields control={control} />
-      {!isStopped && (
-        <>
-          <DateSheetField control={control} name="startDate" label="Start date" />
-          <DateSheetField
-            control={control}
-            name="endDate"
-            label="End date"
-            hint="The last day it is taken."
-            emptyLabel="No end date"
-          />
-        </>
+      {!isMarkedStopped && (
+        <DateSheetField
+          control={control}
+          name="startDate"
+          label="Start date"
+          hint="The very first day, at any dose."
+        />
       )}
+      <DateSheetField
+        control={control}
+        name="endDate"
+        label="End date"
+        hint="The last day it is taken."
+        emptyLabel={isMarkedStopped ? undefined : 'No end date'}
+      />
     </FormPage>
   );
 }

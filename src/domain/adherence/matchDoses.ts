@@ -2,7 +2,8 @@ import { listPeriodMedications, selectDoseLogs } from '../medications/periodMedi
 import type { DiaryEvents, DoseLog } from '../records/events';
 import type { Medication } from '../records/medication';
 import { addDays, type DayRange, type Instant, type TimeZone } from '../time/calendar';
-import { findSettlingLogs, matchLogsByTime } from './assignLogs';
+import { matchLogsByTime } from './assignLogs';
+import { settleOccurrences } from './movedDoses';
 import {
   listCalendarDays,
   listDoseOccurrences,
@@ -34,21 +35,20 @@ export function getMatchingRange(range: DayRange): DayRange {
 }
 
 function attachLogs(
-  occurrences: readonly DoseOccurrence[],
+  allOccurrences: readonly DoseOccurrence[],
   logs: readonly DoseLog[],
   now: Instant,
 ): ScheduledDose[] {
+  const { occurrences, settlingLogs } = settleOccurrences(allOccurrences, logs);
   const takenLogs = logs.filter((log) => log.status === 'taken');
   const matchedLogs = matchLogsByTime(occurrences, takenLogs);
-  const settlingLogs = findSettlingLogs(occurrences, logs);
 
   return occurrences.map((occurrence) => {
     const { medication, day, time, at, amount } = occurrence;
     const takenLog = matchedLogs.get(occurrence) ?? null;
     const settlingLog = settlingLogs.get(occurrence) ?? null;
-    const skippedLog = !takenLog && settlingLog?.status === 'skipped' ? settlingLog : null;
     const isCounted = takenLog !== null || hasMatchWindowClosed(at, now);
-    return { medication, day, time, at, amount, takenLog, skippedLog, settlingLog, isCounted };
+    return { medication, day, time, at, amount, takenLog, settlingLog, isCounted };
   });
 }
 

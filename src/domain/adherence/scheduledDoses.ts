@@ -1,3 +1,4 @@
+import { listEffectiveRevisions } from '../medications/courses';
 import { listRegimenDoses } from '../medications/regimen';
 import type { DoseLog } from '../records/events';
 import type { Medication, ScheduleRevision } from '../records/medication';
@@ -22,13 +23,13 @@ export interface DoseOccurrence {
   at: Instant;
   /** The amount in force at `at`. */
   amount: number;
+  /** The index in `scheduleHistory` of the revision in force at `at`. */
+  revisionIndex: number;
 }
 
-export interface ScheduledDose extends DoseOccurrence {
+export interface ScheduledDose extends Omit<DoseOccurrence, 'revisionIndex'> {
   /** The taken log that adherence credits to this dose, derived from times alone. */
   takenLog: DoseLog | null;
-  /** The log that marks this dose as skipped; `null` whenever `takenLog` is set. */
-  skippedLog: DoseLog | null;
   /**
    * The taken or skipped log after which Home and reminders stop offering this dose. It differs
    * from `takenLog` when the user logs a named round closer to another scheduled time.
@@ -75,7 +76,7 @@ export function listDoseOccurrences(
   resolveTime: ScheduleResolver,
 ): DoseOccurrence[] {
   const occurrences: DoseOccurrence[] = [];
-  medication.scheduleHistory.forEach((revision, index, history) => {
+  listEffectiveRevisions(medication).forEach((revision, index, history) => {
     if (revision.kind === 'stopped') return;
     const from = index === 0 ? -Infinity : revision.effectiveAt;
     const until = history[index + 1]?.effectiveAt ?? Infinity;
@@ -85,7 +86,8 @@ export function listDoseOccurrences(
       const minuteOfDay = toMinuteOfDay(time);
       for (const { epochDay, day } of revisionDays) {
         const at = resolveTime(epochDay, minuteOfDay);
-        if (at >= from && at < until) occurrences.push({ medication, day, time, at, amount });
+        if (at < from || at >= until) continue;
+        occurrences.push({ medication, day, time, at, amount, revisionIndex: index });
       }
     }
   });

@@ -1,7 +1,8 @@
-// Every function here changes the schedule only from `now` on, so past figures never change.
+// Times and amounts change only from `now` on. courses.ts applies start and end dates to the past.
 
 import type { Medication, ScheduleRevision } from '../records/medication';
 import { getDayKey, type ZonedInstant } from '../time/calendar';
+import { getRevisionDay } from './courses';
 import type { MedicationFields } from './draft';
 import { getMedicationStatus, isExplicitlyStopped } from './status';
 
@@ -39,9 +40,10 @@ function appendRevision(
   return { ...medication, scheduleHistory: [...scheduleHistory, revision] };
 }
 
-/** No dose falls under a `stopped` revision, so an edit updates it in place. */
+/** No dose falls under a `stopped` revision, so an edit updates it in place and never restarts. */
 function applyEditWhileStopped(medication: Medication, fields: MedicationFields): Medication {
-  const { startDate, endDate, scheduleHistory } = medication;
+  const { startDate, scheduleHistory } = medication;
+  const endDate = fields.endDate ?? medication.endDate;
   const edited = { ...medication, ...fields, startDate, endDate };
   return {
     ...edited,
@@ -49,6 +51,14 @@ function applyEditWhileStopped(medication: Medication, fields: MedicationFields)
       index === scheduleHistory.length - 1 ? { ...revision, ...selectSchedule(edited) } : revision,
     ),
   };
+}
+
+/** True if the passed `endDate` was typed today, so that replacing it corrects a mistake. */
+function wasEndBackdatedToday({ scheduleHistory }: Medication, now: ZonedInstant): boolean {
+  const today = getDayKey(now.instant, now.offsetMinutes);
+  const lastOpenIndex = scheduleHistory.findLastIndex(({ endDate }) => (endDate ?? today) >= today);
+  const endingRevision = scheduleHistory[lastOpenIndex + 1];
+  return endingRevision !== undefined && getRevisionDay(endingRevision) === today;
 }
 
 export function applyEdit(
@@ -60,7 +70,10 @@ export function applyEdit(
 
   const edited = { ...medication, ...fields };
   if (hasSameSchedule(medication, edited)) return edited;
-  const isResumed = isStoppedAt(medication, now) && !isStoppedAt(edited, now);
+  const isResumed =
+    isStoppedAt(medication, now) &&
+    !isStoppedAt(edited, now) &&
+    !wasEndBackdatedToday(medication, now);
   return appendRevision(edited, isResumed ? 'resumed' : 'changed', now);
 }
 

@@ -1,11 +1,18 @@
 import type { Medication } from '../records/medication';
 import { getLocalDay, type DayKey, type Instant, type TimeZone } from '../time/calendar';
+import { getRevisionDay } from './courses';
 
 export type MedicationStatus = 'upcoming' | 'active' | 'stopped';
 
 /** True after Stop or Delete, which take effect at once, whereas an end date includes its day. */
 export function isExplicitlyStopped({ deleted, scheduleHistory }: Medication): boolean {
   return deleted || scheduleHistory.at(-1)?.kind === 'stopped';
+}
+
+/** Returns the day on which Stop was used, or `null` if the medication is not stopped that way. */
+export function getStopDay({ scheduleHistory }: Medication): DayKey | null {
+  const revision = scheduleHistory.at(-1);
+  return revision?.kind === 'stopped' ? getRevisionDay(revision) : null;
 }
 
 export function getMedicationStatus(medication: Medication, today: DayKey): MedicationStatus {

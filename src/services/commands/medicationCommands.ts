@@ -6,13 +6,16 @@ import {
   applyStop,
   createRevision,
 } from '../../domain/medications/scheduleHistory';
-import { isExplicitlyStopped } from '../../domain/medications/status';
+import { getStopDay, isExplicitlyStopped } from '../../domain/medications/status';
 import { createTombstone } from '../../domain/records/entities';
 import { COUNT_LIMITS } from '../../domain/records/limits';
 import type { Medication } from '../../domain/records/medication';
 import { createFailure, createSuccess, type Refusal, type Result } from '../../domain/refusal';
-import { toZonedInstant, type ZonedInstant } from '../../domain/time/calendar';
+import { toZonedInstant, type DayKey, type ZonedInstant } from '../../domain/time/calendar';
+import { createFieldRefusal } from '../../domain/time/eventTime';
+import { formatDay } from '../../domain/time/format';
 import { createRecordFields, defineCommand, type CommandContext } from './command';
+import { findMedication } from './doseRecords';
 
 const MEDICATION_NOT_FOUND: Refusal = {
   code: 'not-found',
@@ -30,13 +33,22 @@ function exceedsRevisionLimit(medication: Medication): boolean {
   return medication.scheduleHistory.length + reservedCount > COUNT_LIMITS.scheduleRevisions;
 }
 
+/** Refuses an `endDate` after the day of the stop, because no dose was scheduled after it. */
+function checkEndDate(medication: Medication | undefined, endDate: DayKey | null): Refusal | null {
+  const stopDay = medication && getStopDay(medication);
+  if (!stopDay || endDate === null || endDate <= stopDay) return null;
+  const message = `It was marked as stopped on ${formatDay(stopDay)}. Choose that day or an earlier one.`;
+  return createFieldRefusal('invalid', 'endDate', message);
+}
+
 async function updateMedication(
-  { repository, clock }: CommandContext,
+  context: CommandContext,
   medicationId: string,
   update: (stored: Medication, now: ZonedInstant) => Medication,
 ): Promise<Result<Medication>> {
-  const stored = repository.store.getState().medications.find(({ id }) => id === medicationId);
-  if (!stored || stored.deleted) return createFailure(MEDICATION_NOT_FOUND);
+  const { repository, clock } = context;
+  const stored = findMedication(context, medicationId);
+  if (!stored) return createFailure(MEDICATION_NOT_FOUND);
 
   const record = update(stored, toZonedInstant(clock.now(), clock));
   if (exceedsRevisionLimit(record)) return createFailure(REVISION_LIMIT_REACHED);
@@ -62,6 +74,8 @@ export const changeMedication = defineCommand(
   async (context, medicationId: string, draft: MedicationDraft) => {
     const fields = parseDraft(medicationDraftSchema, draft);
     if (!fields.ok) return fields;
+    const refusal = checkEndDate(findMedication(context, medicationId), fields.value.endDate);
+    if (refusal) return createFailure(refusal);
     return updateMedication(context, medicationId, (stored, now) =>
       applyEdit(stored, fields.value, now),
     );

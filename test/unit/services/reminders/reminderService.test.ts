@@ -65,6 +65,17 @@ describe('watching the diary', () => {
     expect(listClockTimes(advanceTime(DAY_MS))).toEqual(['09:30']);
   });
 
+  test('a taken dose that is moved later reminds only from the next day', async () => {
+    const { context, clock, service, medicationIds, advanceTime } = await openReminderDiary(DRAFTS);
+    clock.setTime('2026-03-10T08:15');
+    await logRound(context, MORNING_ROUND);
+    await changeMedication(context, medicationIds[0], buildMedicationDraft(['08:30']));
+    await service.refreshReminders();
+    expect(advanceTime(DAY_MS + HOUR_MS)).toMatchObject([
+      { localTime: expect.stringMatching(/03-11.08:30/) },
+    ]);
+  });
+
   test('leaving the app applies a stop without waiting for the timer', async () => {
     const { context, service, lifecycle, medicationIds, advanceTime } =
       await openReminderDiary(DRAFTS);

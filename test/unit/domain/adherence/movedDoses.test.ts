@@ -1,0 +1,135 @@
+import { logDoses } from '../../../../src/services/commands/doseCommands';
+import { loadRounds } from '../../../../src/services/commands/doseWrites';
+import {
+  changeMedication,
+  resumeMedication,
+  stopMedication,
+} from '../../../../src/services/commands/medicationCommands';
+import { openMedicationDiary } from '../../../support/medicationDiary';
+import { buildMedicationDraft } from '../../../support/medicationDraft';
+
+const DAY = '2026-06-01';
+const NEXT_DAY = '2026-06-02';
+
+/** Each `clockTime` is on `DAY`. */
+async function openDiary(times = ['08:00']) {
+  const diary = await openMedicationDiary(buildMedicationDraft(times));
+  const { context, clock, id } = diary;
+
+  function logDose(clockTime: string, options = {}) {
+    clock.setTime(`${DAY}T${clockTime}Z`);
+    return logDoses(context, { doses: [{ medicationId: id }], ...options });
+  }
+
+  function changeTimes(clockTime: string, newTimes: string[]) {
+    clock.setTime(`${DAY}T${clockTime}Z`);
+    return changeMedication(context, id, buildMedicationDraft(newTimes));
+  }
+
+  async function listPendingTimes(day = DAY) {
+    return (await loadRounds(context, day))
+      .filter((round) => round.day === day && round.pendingDoses.length > 0)
+      .map((round) => round.time);
+  }
+
+  return { ...diary, logDose, changeTimes, listPendingTimes };
+}
+
+describe('a dose taken at 08:00', () => {
+  async function openLoggedDiary(times?: string[]) {
+    const diary = await openDiary(times);
+    await diary.logDose('08:00');
+    return diary;
+  }
+
+  test.each(['08:30', '11:00', '22:00'])('is not pending again at %s', async (newTime) => {
+    const { changeTimes, listPendingTimes } = await openLoggedDiary();
+    await changeTimes('08:15', [newTime]);
+    expect(await listPendingTimes()).toEqual([]);
+  });
+
+  test('is pending at its new time on the next day', async () => {
+    const { changeTimes, listPendingTimes } = await openLoggedDiary();
+    await changeTimes('12:00', ['08:30']);
+    expect(await listPendingTimes(NEXT_DAY)).toEqual(['08:30']);
+  });
+
+  test('counts once in adherence', async () => {
+    const { clock, changeTimes, summarizeDays } = await openLoggedDiary();
+    await changeTimes('08:15', ['08:30']);
+    clock.setTime(`${DAY}T23:00Z`);
+    const { adherence } = await summarizeDays('01');
+    expect(adherence.total).toMatchObject({ scheduledCount: 1, matchedCount: 1 });
+  });
+
+  test('counts twice if it is also logged at its new time', async () => {
+    const { changeTimes, logDose, summarizeDays } = await openLoggedDiary();
+    await changeTimes('08:15', ['20:00']);
+    await logDose('20:00');
+    const { adherence } = await summarizeDays('01');
+    expect(adherence.total).toMatchObject({ scheduledCount: 2, matchedCount: 2 });
+  });
+
+  test('is not pending after a second move', async () => {
+    const { changeTimes, listPendingTimes } = await openLoggedDiary();
+    await changeTimes('08:15', ['08:30']);
+    await changeTimes('08:40', ['09:00']);
+    expect(await listPendingTimes()).toEqual([]);
+  });
+
+  test('is not pending after a stop, a move and a restart', async () => {
+    const { context, clock, id, changeTimes, listPendingTimes } = await openLoggedDiary();
+    clock.setTime(`${DAY}T08:10Z`);
+    await stopMedication(context, id);
+    await changeTimes('08:15', ['08:30']);
+    await resumeMedication(context, id);
+    expect(await listPendingTimes()).toEqual([]);
+  });
+
+  test.each([
+    ['every time moves', ['09:00', '15:00'], ['15:00']],
+    ['a time is added', ['08:00', '09:00', '14:00'], ['09:00', '14:00']],
+    ['it moves and a time is added', ['08:30', '11:00', '14:00'], ['11:00', '14:00']],
+    ['it is removed and another moves', ['15:00'], ['15:00']],
+  ])('leaves the other doses pending when %s', async (_description, newTimes, expectedTimes) => {
+    const { changeTimes, listPendingTimes } = await openLoggedDiary(['08:00', '14:00']);
+    await changeTimes('08:15', newTimes);
+    expect(await listPendingTimes()).toEqual(expectedTimes);
+  });
+});
+
+test('a dose taken early and moved before its old time is settled', async () => {
+  const { logDose, changeTimes, listPendingTimes } = await openDiary();
+  await logDose('07:30');
+  await changeTimes('07:45', ['10:00']);
+  expect(await listPendingTimes()).toEqual([]);
+});
+
+test('a dose logged under its old time after the move is settled', async () => {
+  const { logDose, changeTimes, listPendingTimes } = await openDiary();
+  await changeTimes('08:15', ['08:30']);
+  await logDose('08:20');
+  expect(await listPendingTimes()).toEqual([]);
+});
+
+test('a dose taken early stays settled through a stop and a restart', async () => {
+  const { context, id, logDose, listPendingTimes } = await openDiary();
+  await logDose('07:30');
+  await stopMedication(context, id);
+  await resumeMedication(context, id);
+  expect(await listPendingTimes()).toEqual([]);
+});
+
+test('a taken dose moved past midnight is not pending that night', async () => {
+  const { logDose, changeTimes, listPendingTimes } = await openDiary(['23:00']);
+  await logDose('23:00');
+  await changeTimes('23:10', ['00:30']);
+  expect(await listPendingTimes(NEXT_DAY)).toEqual([]);
+});
+
+test('a skipped dose is pending at its new time', async () => {
+  const { logDose, changeTimes, listPendingTimes } = await openDiary();
+  await logDose('08:00', { status: 'skipped' });
+  await changeTimes('08:15', ['10:00']);
+  expect(await listPendingTimes()).toEqual(['10:00']);
+});
