@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { factory } from '../support/createTestPlatform';
+import { factory, TEST_USER_ID } from '../support/createTestPlatform';
 import { pressControl, renderApp } from '../support/renderApp';
 
 const levodopa = factory.buildMedication({ scheduledTimes: ['08:00', '12:00'] });
@@ -80,6 +80,37 @@ describe('the medication form', () => {
     expect(await screen.findByText('Until 5 May 2026')).toBeOnTheScreen();
   });
 
+  test('a mistyped past end date can be cleared', async () => {
+    await renderEditForm();
+    await pressControl('End date: No end date');
+    await pressControl('End date: 1 day earlier');
+    await pressControl('Done');
+    await pressControl('Save');
+    await pressControl(/^Levodopa/);
+    await pressControl(/^End date:/);
+    await pressControl('No end date');
+    await pressControl('Save');
+
+    expect(await screen.findByText('Current')).toBeOnTheScreen();
+  });
+
+  test('keeps a field that another phone changed while the form was open', async () => {
+    const { server, controls } = await renderEditForm();
+    fireEvent.changeText(screen.getByLabelText('Strength (optional)'), '125 mg');
+    const record = {
+      ...levodopa.record,
+      name: 'Madopar',
+      updatedAt: levodopa.record.updatedAt + 1,
+    };
+    server.seedRecords(TEST_USER_ID, [{ entity: 'medications', record }]);
+    await act(async () => controls.setVisibility('background'));
+    await act(async () => controls.setVisibility('active'));
+    await screen.findAllByText(/^Madopar/, { includeHiddenElements: true });
+    await pressControl('Save');
+
+    expect(await screen.findByText('Madopar 125 mg')).toBeOnTheScreen();
+  });
+
   test('Start again also saves pending edits', async () => {
     await renderEditForm(factory.buildMedication({ endDate: '2026-02-01' }));
     await pressControl('Usual amount: more');
@@ -87,6 +118,53 @@ describe('the medication form', () => {
     await pressControl('Yes, start again');
 
     expect(await screen.findByText('1½ tablets, no set times')).toBeOnTheScreen();
+  });
+});
+
+describe('the reminder offer on a new phone', () => {
+  const OFFER_TITLE = 'Reminders are off on this phone';
+
+  async function signInOnNewPhone(medication = levodopa) {
+    const app = await renderApp({
+      signedIn: false,
+      beforeLaunch: ({ server }) => server.seedRecords(TEST_USER_ID, [medication]),
+    });
+    await pressControl('Sign in');
+    await pressControl('Not now');
+    return app;
+  }
+
+  /** The service reads its stored values on the next lifecycle event. */
+  async function loadReminderState({ controls }) {
+    await act(async () => controls.setVisibility('active'));
+  }
+
+  test('schedules the restored times when accepted', async () => {
+    const { platform } = await signInOnNewPhone();
+    await pressControl('Turn them on');
+    expect(platform.notifications.schedule).toHaveBeenCalledWith(
+      expect.objectContaining({ roundTime: '08:00' }),
+    );
+  });
+
+  test('outlasts a relaunch while unanswered', async () => {
+    const app = await signInOnNewPhone();
+    await app.relaunchApp();
+    await loadReminderState(app);
+    expect(screen.getByText(OFFER_TITLE)).toBeOnTheScreen();
+  });
+
+  test('does not return once declined', async () => {
+    const app = await signInOnNewPhone();
+    await pressControl('Keep them off');
+    await app.relaunchApp();
+    await loadReminderState(app);
+    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+  });
+
+  test('is absent when no medication has times', async () => {
+    await loadReminderState(await signInOnNewPhone(factory.buildMedication()));
+    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
 });
 

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useToaster } from '../../contexts/ToastContext';
-import { getMedicationStatus } from '../../domain/medications/status';
+import { listReminderTimes } from '../../domain/reminders/reminderTimes';
 import { SNOOZE_MINUTES } from '../../domain/reminders/snoozes';
 import { useDiary } from '../../hooks/useDiary';
 import { useToday } from '../../hooks/useNow';
@@ -19,14 +19,13 @@ import { useReminderService } from './useReminderService';
 
 function ReminderTimesCard() {
   const today = useToday();
-  const times = useDiary((state) => state.medications)
-    .filter((medication) => getMedicationStatus(medication, today) !== 'stopped')
-    .flatMap((medication) => medication.scheduledTimes);
+  const medications = useDiary((state) => state.medications);
+  const times = listReminderTimes(medications, today);
   return (
     <Card title="Your times">
       <AppText>
         {times.length > 0
-          ? [...new Set(times)].sort().join(', ')
+          ? times.join(', ')
           : 'None yet. Reminders follow the times in your medication list.'}
       </AppText>
       <AppText tone="muted">

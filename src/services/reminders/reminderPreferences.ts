@@ -23,13 +23,24 @@ function getStorageKey(userId: string): string {
   return `${getAccountPrefix(userId)}reminders`;
 }
 
-/** Rejects if the value cannot be read: the defaults would cancel the user's reminders. */
-export async function loadReminderPreferences(
-  storage: KeyValueStore,
-  userId: string,
-): Promise<ReminderPreferences> {
-  const [text] = await storage.getMany([getStorageKey(userId)]);
-  return text ? preferencesSchema.parse(JSON.parse(text)) : DEFAULT_REMINDER_PREFERENCES;
+function getNewPhoneKey(userId: string): string {
+  return `${getAccountPrefix(userId)}reminders-new-phone`;
+}
+
+/** Rejects if the values cannot be read: the defaults would cancel the user's reminders. */
+export async function loadReminderValues(storage: KeyValueStore, userId: string) {
+  const [text, newPhoneText] = await storage.getMany([
+    getStorageKey(userId),
+    getNewPhoneKey(userId),
+  ]);
+  return {
+    preferences: text ? preferencesSchema.parse(JSON.parse(text)) : DEFAULT_REMINDER_PREFERENCES,
+    isNewPhone: newPhoneText === 'true',
+  };
+}
+
+export function saveNewPhoneFlag(storage: KeyValueStore, userId: string): Promise<void> {
+  return storage.setMany([[getNewPhoneKey(userId), 'true']]);
 }
 
 export function saveReminderPreferences(

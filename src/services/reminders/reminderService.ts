@@ -9,7 +9,8 @@ import type { Platform } from '../../types/platform';
 import { createReconciler, TEST_REQUEST_ID } from './reconciler';
 import {
   DEFAULT_REMINDER_PREFERENCES,
-  loadReminderPreferences,
+  loadReminderValues,
+  saveNewPhoneFlag,
   saveReminderPreferences,
   type ReminderPreferences,
 } from './reminderPreferences';
@@ -27,6 +28,8 @@ export interface ReminderState {
   /** True if the last operation failed, so the pending notifications may be out of date. */
   hasFailed: boolean;
   isOfferVisible: boolean;
+  /** True if the diary on this device began with a restore. */
+  isNewPhone: boolean;
 }
 
 /** Its asynchronous methods never reject: they resolve to `false` on failure. */
@@ -39,6 +42,7 @@ function createReminderService({ userId, repository }: Account, platform: Remind
     status: null,
     hasFailed: false,
     isOfferVisible: false,
+    isNewPhone: false,
   }));
   let isClosed = false;
 
@@ -56,11 +60,16 @@ function createReminderService({ userId, repository }: Account, platform: Remind
     });
   }
 
+  async function loadPreferences(): Promise<ReminderPreferences> {
+    const values = await loadReminderValues(storage, userId);
+    store.setState(values);
+    return values.preferences;
+  }
+
   async function reconcile(newSnoozes: readonly Snooze[] = []) {
-    const preferences =
-      store.getState().preferences ?? (await loadReminderPreferences(storage, userId));
+    const preferences = store.getState().preferences ?? (await loadPreferences());
     const status = await notifications.getStatus();
-    store.setState({ preferences, status });
+    store.setState({ status });
     await reconcileNotifications({ preferences, status, newSnoozes });
     store.setState({ hasFailed: false });
   }
@@ -102,6 +111,13 @@ function createReminderService({ userId, repository }: Account, platform: Remind
     store.setState(({ preferences }) => ({ isOfferVisible: preferences?.hasChosen === false }));
   }
 
+  /** The flag is stored, so that the offer on Home outlasts a relaunch until it is answered. */
+  const markNewPhone = () =>
+    runOperation(async () => {
+      await saveNewPhoneFlag(storage, userId);
+      store.setState({ isNewPhone: true });
+    });
+
   /** Resolves to `false` if reminders were turned off after this one was delivered. */
   async function snoozeRound(snooze: Snooze) {
     const isReconciled = await runOperation(() => reconcile([snooze]));
@@ -130,6 +146,7 @@ function createReminderService({ userId, repository }: Account, platform: Remind
     refreshReminders,
     updatePreferences,
     offerReminders,
+    markNewPhone,
     snoozeRound,
     sendTestReminder,
     close,

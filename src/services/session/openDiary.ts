@@ -1,5 +1,6 @@
 import type { Session, SessionRecord } from '../../types/session';
 import { openAccount } from '../account';
+import { getReminderService } from '../reminders/reminderService';
 import { followProfileAppearance } from './appearance';
 import { releaseLock } from './quickUnlock';
 
@@ -19,8 +20,11 @@ export async function openDiary(
     const result = await openAccount(platform, record.identity.userId);
     if (result.status === 'newer-format') return store.setState({ phase: result });
 
-    followProfileAppearance(session, result.account.repository);
-    store.setState({ phase: { status: 'signed-in', record, account: result.account }, isLocked });
+    const { account } = result;
+    const isRestoring = account.sync.store.getState().restore !== null;
+    if (isRestoring) void getReminderService(account, platform).markNewPhone();
+    followProfileAppearance(session, account.repository);
+    store.setState({ phase: { status: 'signed-in', record, account }, isLocked });
     if (!isLocked) releaseLock(session);
   } catch (error) {
     reportReadFailure(session, error);

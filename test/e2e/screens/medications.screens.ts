@@ -69,6 +69,12 @@ defineScreenTour('Medications, filled', async (app, capture) => {
   await capture('medication-delete');
 });
 
+defineScreenTour('Reminders on a new phone', async (app, capture) => {
+  await app.open({ records: buildMedications, isRestored: false });
+  await expect(app.getControl('Turn them on')).toBeVisible();
+  await capture('reminders-new-phone');
+});
+
 defineScreenTour('Reminders', async (app, capture) => {
   await app.open({
     records: buildMedications,
