@@ -1,6 +1,9 @@
 // firestore.rules enforces the same limits; a generated test keeps the two in agreement.
 
-/** Maximum text lengths in UTF-16 code units. */
+/**
+ * Maximum text lengths. Schemas and rules count code points. Forms count UTF-16 code units, which
+ * is never fewer, so text that a form accepts is always within the limit.
+ */
 export const TEXT_LIMITS = {
   id: 64,
   name: 80,
