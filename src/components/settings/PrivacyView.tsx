@@ -30,6 +30,7 @@ const SECTIONS = [
     title: 'Your choices',
     paragraphs: [
       'Export gives you a copy of your records. Sign out clears this phone and keeps your backup.',
+      'If you switch to a different account without signing out, the first account’s records stay hidden on this phone until that account signs in again or you remove the app.',
       'Deleting a record removes its words from your backup. Its type, times and numbers stay until you delete your account. Logged doses keep a deleted medication’s name.',
       'Delete account removes your backup and clears this phone. Another phone keeps its copy until you clear it there.',
     ],
