@@ -4,8 +4,16 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { tapFilter } from './tapFilter';
 
 function observeTouchStart(event: GestureResponderEvent): boolean {
-  tapFilter.startTouch(event.nativeEvent);
+  tapFilter.startTouch(event.nativeEvent, event.nativeEvent.touches.length);
   return false;
+}
+
+function observeTouchMove(event: GestureResponderEvent) {
+  tapFilter.moveTouch(event.nativeEvent);
+}
+
+function observeTouchCancel(event: GestureResponderEvent) {
+  tapFilter.cancelTouch(event.nativeEvent.timestamp);
 }
 
 function observeTouchEnd(event: GestureResponderEvent) {
@@ -18,6 +26,8 @@ export function TouchObserver({ children }: { children: ReactNode }) {
     <View
       style={styles.fill}
       onStartShouldSetResponderCapture={observeTouchStart}
+      onTouchMove={observeTouchMove}
+      onTouchCancel={observeTouchCancel}
       onTouchEnd={observeTouchEnd}
     >
       {children}

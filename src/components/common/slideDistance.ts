@@ -14,7 +14,7 @@ export function estimateSlideDistance(
   durationMs: number,
 ): number {
   const { contentOffset, contentSize, layoutMeasurement, velocity } = dragEnd;
-  if (Math.abs(velocity?.y ?? 0) > MAX_SLIDE_VELOCITY) return Infinity;
+  if (velocity && Math.hypot(velocity.x, velocity.y) > MAX_SLIDE_VELOCITY) return Infinity;
 
   const distance = Math.abs(contentOffset.y - startOffset);
   const maxOffset = Math.floor(contentSize.height - layoutMeasurement.height);

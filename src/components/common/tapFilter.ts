@@ -19,8 +19,14 @@ interface Touch {
   /** Time since the last touch of the current burst. */
   gapMs: number;
   isNearBurst: boolean;
+  /** The finger has moved beyond `REPEAT_RADIUS`, in any direction. */
+  isSwipe: boolean;
   /** The control under the finger, until its press is resolved. */
   control: Control | null;
+}
+
+function getDistance(first: TouchPoint, second: TouchPoint): number {
+  return Math.hypot(first.pageX - second.pageX, first.pageY - second.pageY);
 }
 
 /**
@@ -33,28 +39,32 @@ export function createTapFilter() {
   let burst: { controlId: string; lastTouch: Touch } | null = null;
   let lastKeyPress: { controlId: string; timestamp: number } | null = null;
 
-  function startTouch({ pageX, pageY, timestamp }: TouchPoint) {
+  function startTouch({ pageX, pageY, timestamp }: TouchPoint, fingerCount: number) {
     // Nested observers report the same touch twice.
     if (touch?.start.timestamp === timestamp) return;
+    // A second finger joins the press in progress, which keeps its responder.
+    if (fingerCount > 1 && touch?.control) return;
+    const start = { pageX, pageY, timestamp };
     const previous = burst?.lastTouch;
     const gapMs = previous ? timestamp - previous.endedAt : Infinity;
-    const distance = previous
-      ? Math.hypot(pageX - previous.start.pageX, pageY - previous.start.pageY)
-      : Infinity;
+    const distance = previous ? getDistance(start, previous.start) : Infinity;
     const isNearBurst = gapMs < REPEAT_WINDOW_MS && distance <= REPEAT_RADIUS;
-    touch = {
-      start: { pageX, pageY, timestamp },
-      endedAt: timestamp,
-      gapMs,
-      isNearBurst,
-      control: null,
-    };
+    touch = { start, endedAt: timestamp, gapMs, isNearBurst, isSwipe: false, control: null };
     if (burst && isNearBurst) burst.lastTouch = touch;
   }
 
   /** `timestamp` is undefined for a key press. */
   function claimTouch(timestamp: number | undefined, control: Control) {
     if (touch) touch.control = timestamp === undefined ? null : control;
+  }
+
+  function moveTouch(point: TouchPoint) {
+    if (touch && getDistance(point, touch.start) > REPEAT_RADIUS) touch.isSwipe = true;
+  }
+
+  /** Android cancels a touch that stops a fling at its start time, then reports an empty drag. */
+  function cancelTouch(timestamp: number) {
+    if (touch && timestamp <= touch.start.timestamp) touch.control = null;
   }
 
   function endTouch(timestamp: number) {
@@ -92,11 +102,12 @@ export function createTapFilter() {
 
   /** A scroll view cancels the press under a sliding finger. A short slide still counts. */
   function resolveDrag(distance: number) {
-    if (touch?.control && distance < SLIDE_TOLERANCE) resolveTouchPress(touch, touch.control);
+    const isShortSlide = distance < SLIDE_TOLERANCE && !touch?.isSwipe;
+    if (touch?.control && isShortSlide) resolveTouchPress(touch, touch.control);
     else touch = null;
   }
 
-  return { startTouch, claimTouch, endTouch, resolvePress, resolveDrag };
+  return { startTouch, claimTouch, moveTouch, cancelTouch, endTouch, resolvePress, resolveDrag };
 }
 
 /** One filter serves the whole app, because a burst can span two screens. */

@@ -14,7 +14,7 @@ test.each([
       contentOffset: { y: endOffset },
       contentSize: { height: 1000 },
       layoutMeasurement: { height: 600 },
-      velocity: { y: velocity },
+      velocity: { x: 0, y: velocity },
     };
     expect(estimateSlideDistance(startOffset, dragEnd, durationMs)).toBe(expected);
   },

@@ -8,7 +8,7 @@ function createControl(id, repeatWindowMs = REPEAT_WINDOW_MS) {
 }
 
 function startTouch(filter, control, { at, x = 100 }) {
-  filter.startTouch({ pageX: x, pageY: 100, timestamp: at });
+  filter.startTouch({ pageX: x, pageY: 100, timestamp: at }, 1);
   if (control) filter.claimTouch(at, control);
 }
 
