@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { AppText } from '../../src/components/common/AppText';
 import { Icon } from '../../src/components/common/Icon';
@@ -19,6 +19,12 @@ const TAB_ICONS = {
 /** Five 56 pt tabs leave no room for gaps or larger labels below this window width. */
 const NARROW_WINDOW_WIDTH = 360;
 
+/** iOS has no trait for "tablist" or "tab". It marks tabs by a trait on their native parent. */
+const TAB_LIST_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar', collapsable: false },
+  default: { role: 'tablist' },
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { palette } = useTheme();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
@@ -28,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     paddingBottom: insets.bottom,
   };
   return (
-    <View role="tablist" style={[styles.bar, !isNarrow && styles.spaced, surface]}>
+    <View {...TAB_LIST_PROPS} style={[styles.bar, !isNarrow && styles.spaced, surface]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const icon = TAB_ICONS[route.name as keyof TabParams];
