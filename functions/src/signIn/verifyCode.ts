@@ -43,17 +43,23 @@ export function verifyCode(
     if (retryDelayMs > 0) return { status: 'limited', retryDelayMs };
 
     const codeHash = computeCodeHash(hashKey, attempt.nonce, code);
-    if (areSecretsEqual(codeHash, attempt.codeHash) && attempt.email !== null) {
-      return { status: 'verified', attempt, email: attempt.email };
-    }
     if (attempt.wrongCodeHashes.includes(codeHash)) return { status: 'wrong', remainingTries };
 
-    transaction.update(attemptRef, { wrongCodeHashes: [...attempt.wrongCodeHashes, codeHash] });
-    transaction.set(limitRef, {
-      ...limit,
-      wrongCodeTimes: appendTime(limit?.wrongCodeTimes, WRONG_CODES_PER_DAY, now),
-      expiresAt: getDocumentExpiry(now),
-    });
+    function writeCounts(wrongCodeHashes: string[], wrongCodeTimes: number[]): void {
+      transaction.update(attemptRef, { wrongCodeHashes });
+      transaction.set(limitRef, { ...limit, wrongCodeTimes, expiresAt: getDocumentExpiry(now) });
+    }
+
+    if (areSecretsEqual(codeHash, attempt.codeHash) && attempt.email !== null) {
+      // Read locks are shared, so without a write the correct code would commit ahead of any
+      // number of concurrent wrong ones. Rewriting the counts makes it contend as they do.
+      writeCounts(attempt.wrongCodeHashes, limit?.wrongCodeTimes ?? []);
+      return { status: 'verified', attempt, email: attempt.email };
+    }
+    writeCounts(
+      [...attempt.wrongCodeHashes, codeHash],
+      appendTime(limit?.wrongCodeTimes, WRONG_CODES_PER_DAY, now),
+    );
     return { status: 'wrong', remainingTries: remainingTries - 1 };
   });
 }
