@@ -9,8 +9,14 @@ import type { AccountServices, SignInServices } from './services';
 import { readSignInSettings, readSmtpSettings, REGION, SIGN_IN_SECRETS } from './settings';
 import { handleIssueToken } from './signIn/handleIssueToken';
 
-/** `maxInstances` bounds the cost of a flood of requests. */
-const SHARED_OPTIONS = { region: REGION, maxInstances: 10 };
+const SHARED_OPTIONS = {
+  region: REGION,
+  // Bounds the cost of a flood of requests.
+  maxInstances: 10,
+  // Both functions can run `eraseAccount`, which the Admin SDK limits to 500 deletes a second.
+  timeoutSeconds: 540,
+  memory: '512MiB',
+} as const;
 
 initializeApp();
 
@@ -41,7 +47,6 @@ export const issueToken = onRequest(
   },
 );
 
-export const deleteAccount = onCall(
-  { ...SHARED_OPTIONS, timeoutSeconds: 540, memory: '512MiB' },
-  (request) => handleDeleteAccount(createAccountServices(), request.auth?.token),
+export const deleteAccount = onCall(SHARED_OPTIONS, (request) =>
+  handleDeleteAccount(createAccountServices(), request.auth?.token),
 );

@@ -7,8 +7,11 @@ import { fetchAccountStatus } from './accountStatus';
 import type { FirebaseConnection } from './connection';
 
 const STATUS_TIMEOUT_MS = 20_000;
-/** The server continues after this timeout, and a retry completes whatever remains. */
-const DELETION_TIMEOUT_MS = 120_000;
+/**
+ * The server deletes 500 documents a second, so 90,000 records take 180 s. It continues after this
+ * timeout, and a retry completes whatever remains.
+ */
+const DELETION_TIMEOUT_MS = 300_000;
 
 /** Returns `false` if the stored tokens are missing, revoked or those of another user. */
 async function callDeleteAccount(connection: FirebaseConnection, userId: string): Promise<boolean> {
