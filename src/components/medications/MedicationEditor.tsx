@@ -1,9 +1,7 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useCommandContext } from '../../contexts/AccountContext';
 import { useToaster } from '../../contexts/ToastContext';
-import { pickChangedFields } from '../../domain/input/changedFields';
 import {
   createEmptyDraft,
   toMedicationDraft,
@@ -20,6 +18,7 @@ import {
   resumeMedication,
   stopMedication,
 } from '../../services/commands/medicationCommands';
+import { getChangedValues } from '../common/changedValues';
 import { FormPage, type ClosingAction } from '../common/FormPage';
 import { FormTextField } from '../common/FormTextField';
 import { Notice } from '../common/Notice';
@@ -61,10 +60,9 @@ export function MedicationEditor({ medication, onSaved }: MedicationEditorProps)
   const context = useCommandContext();
   const toaster = useToaster();
   const today = useToday();
-  const [initialDraft] = useState(() =>
-    medication ? toMedicationDraft(medication) : createEmptyDraft(today),
-  );
-  const form = useForm<MedicationDraft>({ defaultValues: initialDraft });
+  const form = useForm<MedicationDraft>({
+    defaultValues: medication ? toMedicationDraft(medication) : createEmptyDraft(today),
+  });
   const { control } = form;
   const { isDirty } = form.formState;
   const isStopped = medication && getMedicationStatus(medication, today) === 'stopped';
@@ -72,10 +70,9 @@ export function MedicationEditor({ medication, onSaved }: MedicationEditorProps)
 
   function saveDraft(draft: MedicationDraft) {
     if (!medication) return addMedication(context, draft);
-    const changes = pickChangedFields(initialDraft, draft);
     return changeMedication(context, medication.id, {
       ...toMedicationDraft(medication),
-      ...changes,
+      ...getChangedValues(form),
     });
   }
 
