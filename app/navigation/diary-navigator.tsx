@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ComponentType } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useDraftStore } from '../../src/contexts/DraftContext';
 import { useTheme } from '../../src/contexts/ThemeContext';
 import type { RouteTable, StackParams } from '../../src/types/navigation';
 import { CONSULTATION_ROUTES } from '../consultation/routes';
@@ -43,6 +44,8 @@ function useNavigationTheme() {
 /** Every screen of an unlocked account. */
 export function DiaryNavigator() {
   const navigationRef = useNavigationContainerRef<StackParams>();
+  const draftStore = useDraftStore();
+  const [initialState] = useState(draftStore.getRestorableState);
   const [isReady, setIsReady] = useState(false);
   const animation = useReducedMotion() ? 'none' : 'default';
 
@@ -51,6 +54,8 @@ export function DiaryNavigator() {
       ref={navigationRef}
       theme={useNavigationTheme()}
       documentTitle={{ enabled: false }}
+      initialState={initialState}
+      onStateChange={draftStore.setNavigationState}
       onReady={() => setIsReady(true)}
     >
       {/* An unsteady finger would trigger the swipe-back gesture, so only the button goes back. */}

@@ -1,8 +1,12 @@
+import { useState } from 'react';
+
 import { LockView } from '../../src/components/session/LockView';
 import { QuickUnlockOffer } from '../../src/components/session/QuickUnlockOffer';
 import { SignInAgain } from '../../src/components/session/SignInAgain';
+import { DraftContext } from '../../src/contexts/DraftContext';
 import { useSessionState } from '../../src/hooks/useSessionState';
 import { shouldShowCard } from '../../src/services/session/cardRequest';
+import { createDraftStore } from '../../src/stores/draftStore';
 import type { SessionState } from '../../src/types/session';
 import { DiaryNavigator } from '../navigation/diary-navigator';
 import { RequestedCard } from './requested-card';
@@ -18,5 +22,11 @@ function selectScreen(state: SessionState) {
 /** Mounts exactly one screen, so the diary never exists beneath the lock. */
 export function AccountScreen() {
   const Screen = useSessionState(selectScreen);
-  return <Screen />;
+  // Outlives the lock. Sign-out and an account switch unmount this component, which discards it.
+  const [draftStore] = useState(createDraftStore);
+  return (
+    <DraftContext value={draftStore}>
+      <Screen />
+    </DraftContext>
+  );
 }

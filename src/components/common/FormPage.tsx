@@ -17,6 +17,7 @@ import { ConfirmedButton, type ConfirmedButtonProps } from './ConfirmedButton';
 import { KeyboardPage } from './KeyboardPage';
 import type { NoticeAction } from './Notice';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useFormDraft } from './useFormDraft';
 
 /** A confirmed command, such as Delete, that closes the form when it succeeds. */
 export interface ClosingAction extends Omit<ConfirmedButtonProps, 'onConfirm'> {
@@ -54,6 +55,7 @@ export function FormPage<Values extends FieldValues, Saved>({
   const { isDirty } = useFormState({ control: form.control });
   const { discardSheet, bypassGuard } = useDiscardGuard(isDirty);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
+  useFormDraft(form, isDirty);
 
   // An earlier Undo must not stay available over a form that may edit the same record.
   useEffect(() => toaster.dismiss(), [toaster]);
