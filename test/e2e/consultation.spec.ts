@@ -67,7 +67,6 @@ test('the screen and the report say that they are incomplete until a restore end
   await app.tap('Consultation');
   await expect(app.getText(/^Incomplete:/)).toBeVisible();
   await expect(await printReport(app)).toContainText('Incomplete:');
-  await app.tap('Close');
 
   await app.goOnline();
   await expect(app.getText('Dose adherence')).toBeVisible();

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../constants/layout';
@@ -7,8 +7,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { PrivacyCover } from './PrivacyCover';
-import { TouchObserver } from './TouchObserver';
+import { SheetWindow } from './SheetWindow';
 import { useSlideTolerance } from './useSlideTolerance';
 
 interface SheetProps {
@@ -19,8 +18,7 @@ interface SheetProps {
 
 /**
  * A bottom sheet, open while mounted. Only its button and Android's Back close it, so a stray
- * touch on the scrim loses nothing. iOS presents one modal per parent: render a second sheet
- * inside the first, never beside it.
+ * touch on the scrim loses nothing. Close it before opening a system sheet (see `SheetWindow`).
  */
 export function Sheet({ title, onClose, children }: SheetProps) {
   const { palette } = useTheme();
@@ -28,49 +26,39 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const slideTolerance = useSlideTolerance();
   const isFocused = useIsScreenFocused();
   useEffect(() => Keyboard.dismiss(), []);
-  // A modal would cover a screen opened over this one, such as the emergency card.
+  // The sheet would cover a screen opened over this one, such as the emergency card.
   if (!isFocused) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <TouchObserver>
+    <SheetWindow label={title} onRequestClose={onClose}>
+      <View
+        style={[
+          styles.scrim,
+          { backgroundColor: palette.scrim, paddingTop: insets.top + SPACE.xl },
+        ]}
+      >
         <View
-          style={[
-            styles.scrim,
-            { backgroundColor: palette.scrim, paddingTop: insets.top + SPACE.xl },
-          ]}
+          // A flattened view is not its children's native parent, so it gets no escape gesture.
+          collapsable={false}
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { backgroundColor: palette.page, borderColor: palette.cardBorder }]}
         >
-          <View
-            onAccessibilityEscape={onClose}
-            style={[
-              styles.sheet,
-              { backgroundColor: palette.page, borderColor: palette.cardBorder },
-            ]}
-          >
-            <View style={styles.header}>
-              <AppText variant="heading" role="heading" maxScale={1.4} style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton variant="outlined" icon="close" label="Close" onPress={onClose} />
-            </View>
-            <ScrollView
-              key={title}
-              {...slideTolerance}
-              alwaysBounceVertical={false}
-              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
-            >
-              {children}
-            </ScrollView>
+          <View style={styles.header}>
+            <AppText variant="heading" role="heading" maxScale={1.4} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton variant="outlined" icon="close" label="Close" onPress={onClose} />
           </View>
+          <ScrollView
+            key={title}
+            {...slideTolerance}
+            alwaysBounceVertical={false}
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
+          >
+            {children}
+          </ScrollView>
         </View>
-        <PrivacyCover />
-      </TouchObserver>
-    </Modal>
+      </View>
+    </SheetWindow>
   );
 }
 

@@ -1,24 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 
 import { hasRecords } from '../../domain/summary/summary';
 import { SUMMARY_TEXT } from '../../domain/summary/wording';
 import { ActionButton } from '../common/ActionButton';
 import { Columns } from '../common/Columns';
 import { EmptyState } from '../common/EmptyState';
-import { ReportSheet } from './ReportSheet';
+import { ReportButton } from './ReportButton';
 import type { SectionProps } from './sectionProps';
 import { SummarySections } from './SummarySections';
-
-function ReportButton({ summary }: SectionProps) {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <ActionButton label="Print or share" onPress={() => setIsOpen(true)} />
-      {isOpen && <ReportSheet summary={summary} onClose={() => setIsOpen(false)} />}
-    </>
-  );
-}
 
 /** Memoised, because its parent re-renders on every write while the tab is mounted. */
 export const PatientSummary = memo(function PatientSummary({ summary }: SectionProps) {

@@ -69,7 +69,6 @@ export function AddressBookImport({ onImport }: AddressBookImportProps) {
     <>
       <ActionButton icon="book-outline" label="Choose from address book" onPress={pickContact} />
       {noticeKey && <Notice text={NOTICES[noticeKey]} />}
-      {/* Not a sheet: iOS cannot present a modal while its contact picker is still closing. */}
       {pendingEntry && (
         <Field label={NUMBER_QUESTION} hint="Text messages need a mobile number.">
           {pendingEntry.phoneNumbers.map(({ label, number }, index) => (

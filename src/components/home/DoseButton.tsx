@@ -10,7 +10,7 @@ function DoseSheetLoader({ onClose }: { onClose: () => void }) {
   // Deferred, so that a log closes the sheet without re-rendering it first.
   const query = useDeferredValue(useRecentEvents());
   if (query.status === 'ready') return <DoseSheet events={query.events} onClose={onClose} />;
-  // Presenting nothing while loading avoids replacing one native modal with another.
+  // Rendering nothing while loading avoids the flicker of one sheet replacing another.
   if (query.status === 'loading') return null;
   return (
     <Sheet title="What did you take?" onClose={onClose}>

@@ -26,7 +26,7 @@ interface DoseSheetProps {
   onClose: () => void;
 }
 
-/** Every step returns a `Sheet` as its root, so one native modal stays presented throughout. */
+/** Every step returns a `Sheet` as its root, so one native window stays open throughout. */
 export const DoseSheet = memo(function DoseSheet({ events, onClose }: DoseSheetProps) {
   const context = useCommandContext();
   const { clock } = context;
