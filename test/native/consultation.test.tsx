@@ -128,6 +128,13 @@ test.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test('a step to an earlier period announces its dates', async () => {
+  const announce = jest.fn();
+  await openConsultation({ platform: { feedback: { announce } } });
+  await pressControl('Earlier period');
+  expect(screen.getByText(announce.mock.lastCall[0])).toBeOnTheScreen();
+});
+
 test('logging on Home does not recompute the summary', async () => {
   const buildSummary = jest.spyOn(summaryModule, 'buildSummary');
   await openConsultation();

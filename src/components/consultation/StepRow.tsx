@@ -1,6 +1,8 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/layout';
+import { usePlatform } from '../../contexts/PlatformContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -17,8 +19,22 @@ interface StepRowProps {
 /** A date range with Earlier and Later buttons, which stay in place when `label` wraps. */
 export function StepRow({ subject, label, hasEarlier, hasLater, onStep }: StepRowProps) {
   const { isCompact } = useTheme();
+  const { feedback } = usePlatform();
+  const shouldAnnounce = useRef(false);
+
+  // iOS ignores `aria-live`, so the label that follows a step is announced explicitly.
+  useEffect(() => {
+    if (shouldAnnounce.current) feedback.announce(label);
+    shouldAnnounce.current = false;
+  }, [feedback, label]);
+
+  function stepRange(direction: 1 | -1) {
+    shouldAnnounce.current = true;
+    onStep(direction);
+  }
+
   const text = (
-    <AppText variant="label" centered aria-live="polite" style={!isCompact && styles.fill}>
+    <AppText variant="label" centered style={!isCompact && styles.fill}>
       {label}
     </AppText>
   );
@@ -30,7 +46,7 @@ export function StepRow({ subject, label, hasEarlier, hasLater, onStep }: StepRo
           icon="chevron-back"
           label={`Earlier ${subject}`}
           disabled={!hasEarlier}
-          onPress={() => onStep(-1)}
+          onPress={() => stepRange(-1)}
           style={isCompact && styles.fill}
         />
         {!isCompact && text}
@@ -39,7 +55,7 @@ export function StepRow({ subject, label, hasEarlier, hasLater, onStep }: StepRo
           icon="chevron-forward"
           label={`Later ${subject}`}
           disabled={!hasLater}
-          onPress={() => onStep(1)}
+          onPress={() => stepRange(1)}
           style={isCompact && styles.fill}
         />
       </View>
