@@ -3,6 +3,8 @@
 
 import type { ComponentType } from 'react';
 
+import type { ThemePreference } from '../domain/records/profile';
+
 export type Unsubscribe = () => void;
 
 export interface NetworkMonitor {
@@ -91,6 +93,8 @@ export interface SystemServices {
   openAppSettings: () => Promise<void>;
   /** Keeps the screen on until the returned function is called. Never throws. */
   keepScreenAwake: () => Unsubscribe;
+  /** Applies `theme` to what the platform draws, such as its pickers and scroll bars. */
+  setTheme: (theme: ThemePreference) => void;
   hideSplashScreen: () => void;
 }
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import type { SystemServices } from '../../types/device';
 import { ignoreFailure } from './nativeErrors';
@@ -22,5 +22,6 @@ export const systemServices: SystemServices = {
     return () => ignoreFailure(deactivateKeepAwake(tag));
   },
 
+  setTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   hideSplashScreen: () => SplashScreen.hide(),
 };

@@ -37,7 +37,7 @@ export function DosageFormField({ control }: DosageFormFieldProps) {
     fontFamily: FONT_FAMILY.regular,
     // Android multiplies this size by the system font scale, which `textScale` already includes.
     fontSize: Math.round(getFontSize('body', textScale) / fontScale),
-    // Both colours are set, because the Android dialog follows the system theme, not the app's.
+    // Both colours are set, because the Android dialog does not use the app's palette.
     color: palette.text,
     backgroundColor: palette.card,
   };

@@ -1,6 +1,6 @@
 import './nativeModules';
 
-import { AccessibilityInfo, AppState, DeviceEventEmitter, Linking } from 'react-native';
+import { AccessibilityInfo, Appearance, AppState, DeviceEventEmitter, Linking } from 'react-native';
 
 import { deviceClock } from '../../../src/adapters/device/clock';
 import { createEmergencyShortcut } from '../../../src/adapters/device/emergencyShortcut';
@@ -121,6 +121,17 @@ describe('feedback', () => {
 });
 
 describe('systemServices', () => {
+  test.each([
+    ['dark', 'dark'],
+    ['system', 'unspecified'],
+  ])('applies the theme "%s" as the native color scheme "%s"', (theme, expected) => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+    systemServices.setTheme(theme);
+
+    expect(setColorScheme).toHaveBeenLastCalledWith(expected);
+  });
+
   test('releases only the keep-awake request of its caller', () => {
     const releaseFirst = systemServices.keepScreenAwake();
     systemServices.keepScreenAwake();
