@@ -1,13 +1,12 @@
-import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { useCommandContext } from '../../contexts/AccountContext';
 import { useToaster } from '../../contexts/ToastContext';
 import { toContactDraft, type ContactDraft } from '../../domain/contacts/contactDraft';
-import { pickChangedFields } from '../../domain/input/changedFields';
 import { TEXT_LIMITS } from '../../domain/records/limits';
 import { usePhoneRegion } from '../../hooks/usePhoneRegion';
 import { addContact, updateContact } from '../../services/commands/contactCommands';
+import { getChangedValues } from '../common/changedValues';
 import { FormPage } from '../common/FormPage';
 import { FormPhoneField } from '../common/FormPhoneField';
 import { FormTextField } from '../common/FormTextField';
@@ -26,10 +25,11 @@ export function ContactForm({ contactId, isEmergency = false }: ContactFormProps
   const toaster = useToaster();
   const region = usePhoneRegion();
   const contact = useContact(contactId);
-  const [initialDraft] = useState<ContactDraft>(() =>
-    contact ? toContactDraft(contact) : { name: '', phone: '', relation: '', isEmergency },
-  );
-  const form = useForm({ defaultValues: initialDraft });
+  const form = useForm<ContactDraft>({
+    defaultValues: contact
+      ? toContactDraft(contact)
+      : { name: '', phone: '', relation: '', isEmergency },
+  });
   const { control } = form;
 
   function importContact(name: string, phone: string) {
@@ -40,7 +40,7 @@ export function ContactForm({ contactId, isEmergency = false }: ContactFormProps
 
   function submitDraft(draft: ContactDraft) {
     return contactId
-      ? updateContact(context, contactId, pickChangedFields(initialDraft, draft), region)
+      ? updateContact(context, contactId, getChangedValues(form), region)
       : addContact(context, draft, region);
   }
 

@@ -1,15 +1,14 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useCommandContext } from '../../contexts/AccountContext';
 import { useToaster } from '../../contexts/ToastContext';
 import { CARD_LABELS } from '../../domain/emergency/card';
 import { toCardDraft, type CardDraft } from '../../domain/emergency/cardDraft';
-import { pickChangedFields } from '../../domain/input/changedFields';
 import { TEXT_LIMITS } from '../../domain/records/limits';
 import { usePhoneRegion } from '../../hooks/usePhoneRegion';
 import { updateEmergencyCard } from '../../services/commands/emergencyCardCommands';
 import { AppText } from '../common/AppText';
+import { getChangedValues } from '../common/changedValues';
 import { FormPage } from '../common/FormPage';
 import { FormPhoneField } from '../common/FormPhoneField';
 import { FormTextField } from '../common/FormTextField';
@@ -30,8 +29,7 @@ export function EmergencyCardForm() {
   const toaster = useToaster();
   const region = usePhoneRegion();
   const { card } = useCardContent();
-  const [initialDraft] = useState(() => toCardDraft(card));
-  const form = useForm({ defaultValues: initialDraft });
+  const form = useForm({ defaultValues: toCardDraft(card) });
 
   function getFieldProps(name: Exclude<keyof CardDraft, 'birthDate'>) {
     return { control: form.control, name, label: CARD_LABELS[name] };
@@ -41,9 +39,7 @@ export function EmergencyCardForm() {
     <FormPage
       title="Edit card"
       form={form}
-      onSubmit={(draft) =>
-        updateEmergencyCard(context, pickChangedFields(initialDraft, draft), region)
-      }
+      onSubmit={() => updateEmergencyCard(context, getChangedValues(form), region)}
       onSaved={() => toaster.showSuccess('Card saved')}
     >
       <AppText tone="muted">Use your own words. Every field is optional.</AppText>
