@@ -9,9 +9,12 @@ export function SessionEffects() {
   const { system } = usePlatform();
   const toaster = useToaster();
   const isLoading = useSessionState(({ phase }) => phase.status === 'loading');
+  const theme = useSessionState(({ appearance }) => appearance.theme);
   const userId = useSessionState(({ phase }) =>
     phase.status === 'signed-in' ? phase.account.userId : null,
   );
+
+  useEffect(() => system.setTheme(theme), [system, theme]);
 
   useEffect(() => {
     if (!isLoading) system.hideSplashScreen();

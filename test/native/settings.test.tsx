@@ -33,12 +33,29 @@ test('the last text size step doubles the preview and disables the button', asyn
   expect(screen.getByRole('button', { name: 'Larger text' })).toBeDisabled();
 });
 
+test('a text size step is announced', async () => {
+  const { platform } = await renderSettings();
+
+  await pressControl(/Text size/);
+  await pressControl('Larger text');
+
+  expect(platform.feedback.announce).toHaveBeenCalledWith('110%');
+});
+
 test('a chosen theme applies at once', async () => {
   await renderSettings();
 
   await pressControl('Dark', 'radio');
 
   expect(screen.getByText('Display')).toHaveStyle({ color: PALETTES.dark.text });
+});
+
+test('a chosen theme also applies to system dialogs', async () => {
+  const { platform } = await renderSettings();
+
+  await pressControl('Dark', 'radio');
+
+  expect(platform.system.setTheme).toHaveBeenLastCalledWith('dark');
 });
 
 test('About repeats the medical notice', async () => {

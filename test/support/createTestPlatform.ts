@@ -103,6 +103,7 @@ export function createTestPlatform({ now = '2026-05-04T10:00', zone = 'Europe/Lo
       openAppSettings: createAsyncMock(),
       keepScreenAwake: jest.fn(() => jest.fn()),
       hideSplashScreen: jest.fn(),
+      setTheme: jest.fn(),
     },
     picker: { presentation: 'inline' as const, Component: jest.fn(() => null) },
   };

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/layout';
+import { usePlatform } from '../../contexts/PlatformContext';
 import { TEXT_SCALE_RANGE } from '../../domain/records/limits';
 import { formatTextScale, stepTextScale } from '../../domain/textScale';
 import { useSessionState } from '../../hooks/useSessionState';
@@ -12,6 +13,14 @@ import { useSaveAppearance } from './useSaveAppearance';
 export function TextSizeStepper() {
   const textScale = useSessionState((state) => state.appearance.textScale);
   const saveAppearance = useSaveAppearance();
+  const { feedback } = usePlatform();
+
+  function changeTextScale(direction: 1 | -1) {
+    const nextScale = stepTextScale(textScale, direction);
+    feedback.announce(formatTextScale(nextScale));
+    return saveAppearance({ textScale: nextScale });
+  }
+
   return (
     <View style={styles.row}>
       <IconButton
@@ -19,10 +28,10 @@ export function TextSizeStepper() {
         icon="remove"
         label="Smaller text"
         disabled={textScale <= TEXT_SCALE_RANGE.min}
-        onPress={() => saveAppearance({ textScale: stepTextScale(textScale, -1) })}
+        onPress={() => changeTextScale(-1)}
         style={styles.button}
       />
-      <AppText variant="title" maxScale={1} aria-live="polite" centered style={styles.value}>
+      <AppText variant="title" maxScale={1} centered style={styles.value}>
         {formatTextScale(textScale)}
       </AppText>
       <IconButton
@@ -30,7 +39,7 @@ export function TextSizeStepper() {
         icon="add"
         label="Larger text"
         disabled={textScale >= TEXT_SCALE_RANGE.max}
-        onPress={() => saveAppearance({ textScale: stepTextScale(textScale, 1) })}
+        onPress={() => changeTextScale(1)}
         style={styles.button}
       />
     </View>
