@@ -18,11 +18,12 @@ export async function migrateDeviceCopy(
   const writeFormat = (format: number) => storage.setMany([[formatKey, String(format)]]);
 
   const [text = null] = await storage.getMany([formatKey]);
-  if (text === null) {
+  // Every launch migrates, so a damaged number was most likely the current one. Rejecting would
+  // make the emergency card unreachable at every launch.
+  if (text === null || !/^[1-9]\d*$/.test(text)) {
     await writeFormat(currentFormat);
     return 'current';
   }
-  if (!/^[1-9]\d*$/.test(text)) throw new Error(`"${formatKey}" is not a positive integer`);
 
   let format = Number(text);
   if (format > currentFormat) return 'newer-format';

@@ -18,7 +18,7 @@ async function runAction(phone: Phone, action: keyof typeof USER_ACTIONS, choice
   if (result?.ok) app.undo = result.value?.undo;
 }
 
-/** Truncates one value per phone. Every value but the journal and the format has a second source. */
+/** Truncates one value per phone: a partition, an outbox segment or the pull state. */
 function damageValue(phone: Phone, choice: number): void {
   const { values } = phone.storage;
   const keys = [...values.keys()].filter((key) => !/\/(journal|format)$/.test(key));
