@@ -41,6 +41,9 @@ export const browserSystem: SystemServices = {
       deviceOutput.wakeLockCount -= 1;
     };
   },
+  setTheme() {
+    // The stand-in dialogs have one theme.
+  },
   hideSplashScreen() {
     // A page has no splash screen.
   },
