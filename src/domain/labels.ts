@@ -51,8 +51,22 @@ export function formatDoseAmount(amount: number, form: MedicationForm): string {
   return units ? `${formatAmount(amount)} ${amount > 1 ? units[1] : units[0]}` : `amount ${amount}`;
 }
 
-export function formatMedicationName(name: string, strength: string | null): string {
+/**
+ * Stops a line from breaking inside "1 mg", where the number alone could be read as a tablet count.
+ * A zero-width space lets "100 mg/25 mg" break after the slash instead of inside a number.
+ */
+export function bindNumbersToUnits(text: string): string {
+  return text.replace(/(\p{N}) +(?=[\p{L}%])/gu, '$1\u00A0').replace(/\p{L}\/(?=\d)/gu, '$&\u200B');
+}
+
+/** Returns the name and strength as typed, for data files. */
+export function joinMedicationName(name: string, strength: string | null): string {
   return strength ? `${name} ${strength}` : name;
+}
+
+/** Returns the name and strength for the screen and for print. */
+export function formatMedicationName(name: string, strength: string | null): string {
+  return joinMedicationName(bindNumbersToUnits(name), strength && bindNumbersToUnits(strength));
 }
 
 export function formatSymptomName({

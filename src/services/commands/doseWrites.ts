@@ -1,6 +1,7 @@
 import { getMatchingRange } from '../../domain/adherence/matchDoses';
 import { getRoundsRange, listRounds, type Round } from '../../domain/adherence/rounds';
 import { checkDuplicateDose } from '../../domain/doses/checkDose';
+import { bindNumbersToUnits } from '../../domain/labels';
 import type { DoseLog } from '../../domain/records/events';
 import { createFailure, createSuccess, type Refusal, type Result } from '../../domain/refusal';
 import { getLocalDay, listMonths, type DayKey } from '../../domain/time/calendar';
@@ -73,7 +74,8 @@ export async function writeNewDoseLogs(
 
   const today = getLocalDay(context.clock.now(), context.clock);
   const time = formatEventTime(firstLog.takenAt, firstLog.offsetMinutes, today);
-  const subject = logs.length === 1 ? firstLog.medicationName : `${logs.length} medications`;
+  const subject =
+    logs.length === 1 ? bindNumbersToUnits(firstLog.medicationName) : `${logs.length} medications`;
   const outcome = firstLog.status === 'skipped' ? 'as skipped' : `at ${time}`;
   const events = logs.map((record) => ({ entity: 'doseLogs' as const, record }));
   return saveNewEvents(context, events, `${subject} logged ${outcome}`);

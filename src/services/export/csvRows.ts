@@ -1,4 +1,4 @@
-import { MEDICATION_FORM_LABELS } from '../../domain/labels';
+import { joinMedicationName, MEDICATION_FORM_LABELS } from '../../domain/labels';
 import { getEventInstant, type OffPeriod } from '../../domain/records/events';
 import { toDayKey, toEpochMinute } from '../../domain/time/calendar';
 import { formatIsoLocalTime } from '../../domain/time/format';
@@ -46,7 +46,7 @@ function getEntityCells({ entity, record }: TimelineEntry, title: string): Entry
     case 'doseLogs':
       return {
         entry: record.status === 'taken' ? 'Dose taken' : 'Dose skipped',
-        name: title,
+        name: joinMedicationName(record.medicationName, record.medicationStrength),
         // A skipped dose has no amount, so that a sum of the column counts only what was taken.
         amount: record.status === 'taken' ? record.amount : null,
         form: MEDICATION_FORM_LABELS[record.medicationForm],

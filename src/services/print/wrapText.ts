@@ -1,6 +1,7 @@
 // The print web view runs no script, so text is measured here, from upper bounds of the glyph
 // widths of bold Helvetica, Arial and Roboto.
 const WIDTHS_EM: readonly [pattern: RegExp, width: number][] = [
+  [/\u200B/, 0],
   [/[ \u00A0ijlI.,'/]/, 0.3],
   [/[frt:;!()-]/, 0.4],
   [/[mw]/, 0.9],

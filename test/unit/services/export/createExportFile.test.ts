@@ -10,6 +10,13 @@ import {
 
 const medication = factory.buildMedication({ name: 'レボドパ', strength: '25/100' });
 
+test.each(['csv', 'json'])('the %s file holds a strength exactly as typed', async (format) => {
+  const combination = factory.buildMedication({ strength: '100 mg/25 mg' });
+  const diary = await createDiary([factory.buildDose(combination, '2026-05-04T08:00Z')]);
+
+  expect(await exportText(diary, format)).toContain('100 mg/25 mg');
+});
+
 describe('CSV', () => {
   test('has a byte order mark, headings, entries in time order, and a day total', async () => {
     const diary = await createDiary([
