@@ -10,9 +10,6 @@ import { createFirebaseConnection } from './src/adapters/firebase/connection';
 import { createRemoteStore } from './src/adapters/firebase/remoteStore';
 import type { Platform } from './src/types/platform';
 
-/** Must equal an entry in the redirect allow-list of the `issueToken` function. */
-const SIGN_IN_REDIRECT_URI = 'daytide://sign-in';
-
 const connection = createFirebaseConnection({
   settings: readBuildSettings(),
   secrets: deviceSecretStore,
@@ -20,7 +17,7 @@ const connection = createFirebaseConnection({
 
 const platform: Platform = {
   ...createDeviceServices(),
-  auth: createAuthGateway(connection, SIGN_IN_REDIRECT_URI),
+  auth: createAuthGateway(connection),
   remote: createRemoteStore(connection),
 };
 

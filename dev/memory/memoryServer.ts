@@ -1,25 +1,13 @@
 import { validateRecord } from '../../src/data/changePlanner';
 import type { EntityName, EntityRecord } from '../../src/domain/records/entities';
-import type { Profile } from '../../src/domain/records/profile';
 import type { AccountIdentity } from '../../src/types/auth';
 import { RemoteError, type RemoteDocument } from '../../src/types/remote';
+import { createRecordFactory } from '../sample/recordFactory';
 import { createMemoryRemote, type MemoryDatabase, type ServerDocument } from './memoryRemote';
 
-function createInitialProfile({ userId, accountId, displayName }: AccountIdentity): Profile {
-  return {
-    id: userId,
-    userId,
-    updatedAt: 0,
-    deleted: false,
-    accountSubject: accountId,
-    displayName,
-    createdAt: 0,
-    textScale: 1,
-    quickUnlock: false,
-    theme: 'system',
-    phoneRegion: null,
-    timingMedicationIds: null,
-  };
+function createInitialProfile({ userId, accountId, displayName }: AccountIdentity): EntityRecord {
+  const { buildProfile } = createRecordFactory(userId, () => userId);
+  return buildProfile({ accountSubject: accountId, displayName, createdAt: 0, updatedAt: 0 });
 }
 
 /** Stands in for Firestore and its rules. One contract suite runs against both. */
@@ -84,7 +72,7 @@ export function createMemoryServer(getTime: () => number = Date.now) {
     /** Activates the account and creates its profile, as `issueToken` does. */
     createAccount(identity: AccountIdentity): void {
       activeUserIds.add(identity.userId);
-      seedRecords(identity.userId, [{ entity: 'profile', record: createInitialProfile(identity) }]);
+      seedRecords(identity.userId, [createInitialProfile(identity)]);
     },
     deleteAccount(userId: string): void {
       activeUserIds.delete(userId);

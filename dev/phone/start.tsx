@@ -11,7 +11,7 @@ const connection = createEmulatorConnection({
   host: process.env.EXPO_PUBLIC_BACKEND_HOST,
   secrets: deviceSecretStore,
 });
-const auth = createAuthGateway(connection, 'daytide://sign-in');
+const auth = createAuthGateway(connection);
 const platform = { ...createDeviceServices(), auth, remote: createRemoteStore(connection) };
 
 registerRootComponent(() => <Root platform={platform} />);

@@ -1,3 +1,4 @@
+import { createInitialCardFields } from '../../src/domain/emergency/card';
 import type { Contact } from '../../src/domain/records/contact';
 import { EMERGENCY_CARD_ID, type EmergencyCard } from '../../src/domain/records/emergencyCard';
 import type { EntityRecord } from '../../src/domain/records/entities';
@@ -16,7 +17,7 @@ type Time = string | ZonedInstant;
 
 const DEFAULT_ENTRY_TIME = '2026-01-01T00:00Z';
 
-export function parseTime(time: Time): ZonedInstant {
+function parseTime(time: Time): ZonedInstant {
   if (typeof time !== 'string') return time;
   const instant = Date.parse(time);
   const wallClockMs = Date.parse(time.replace(/[+-]\d\d:\d\d$/, 'Z'));
@@ -146,20 +147,7 @@ export function createRecordFactory(
     const record: EmergencyCard = {
       ...buildFields(),
       id: EMERGENCY_CARD_ID,
-      fullName: '',
-      birthDate: null,
-      conditions: '',
-      allergies: '',
-      hospitalName: '',
-      hospitalPhone: null,
-      doctorName: '',
-      bloodType: null,
-      notes: null,
-      emergencyNumber: null,
-      implantedDevices: '',
-      swallowingNeeds: '',
-      doctorInstructions: '',
-      speechPhrases: null,
+      ...createInitialCardFields(),
       ...fields,
     };
     return { entity: 'emergencyCard', record };

@@ -5,8 +5,8 @@ import {
   sumOffMinutesByDay,
   type OffSegment,
 } from './off/offTime';
-import { getEventInstant, type DiaryEvent, type DiaryEvents } from './records/events';
-import { getEpochDay, toEpochDay, type DayKey } from './time/calendar';
+import { getEventEpochDay, type DiaryEvent, type DiaryEvents } from './records/events';
+import { toEpochDay, type DayKey } from './time/calendar';
 
 interface DayDiary {
   /** Includes open periods, and periods from the day before that add minutes to this one. */
@@ -17,8 +17,7 @@ interface DayDiary {
 
 export function selectDayDiary(events: DiaryEvents, day: DayKey): DayDiary {
   const epochDay = toEpochDay(day);
-  const getDayDistance = (event: DiaryEvent) =>
-    epochDay - getEpochDay(getEventInstant(event), event.offsetMinutes);
+  const getDayDistance = (event: DiaryEvent) => epochDay - getEventEpochDay(event);
   const isOnDay = (event: DiaryEvent) => getDayDistance(event) === 0;
 
   const offSegments = listOffSegments(events.offPeriods).filter(

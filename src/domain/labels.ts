@@ -1,5 +1,10 @@
-import type { Symptom, SymptomType } from './records/events';
-import type { MedicationForm } from './records/medication';
+import type { DoseLog, Symptom, SymptomType } from './records/events';
+import type { Medication, MedicationForm } from './records/medication';
+
+interface Dose {
+  medication: Pick<Medication, 'name' | 'strength' | 'form'>;
+  amount: number;
+}
 
 export const MEDICAL_NOTICE =
   'Daytide is not a medical device. It keeps a record of what you enter and gives no medical advice. Ask your doctor about your treatment.';
@@ -67,6 +72,17 @@ export function joinMedicationName(name: string, strength: string | null): strin
 /** Returns the name and strength for the screen and for print. */
 export function formatMedicationName(name: string, strength: string | null): string {
   return joinMedicationName(bindNumbersToUnits(name), strength && bindNumbersToUnits(strength));
+}
+
+/** Formats a dose as "Levodopa 100 mg, 1½ tablets". */
+export function formatDose({ medication: { name, strength, form }, amount }: Dose): string {
+  return `${formatMedicationName(name, strength)}, ${formatDoseAmount(amount, form)}`;
+}
+
+/** As `formatDose`, with the medication as it was when `log` was made. */
+export function formatLoggedDose(log: DoseLog): string {
+  const { medicationName: name, medicationStrength: strength, medicationForm: form, amount } = log;
+  return formatDose({ medication: { name, strength, form }, amount });
 }
 
 export function formatSymptomName({

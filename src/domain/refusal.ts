@@ -31,3 +31,8 @@ export function createSuccess<Value>(value: Value): Result<Value> {
 export function createFailure(refusal: Refusal): Result<never> {
   return { ok: false, refusal };
 }
+
+/** Creates a refusal whose message a form shows beside `field`. */
+export function createFieldRefusal(code: RefusalCode, field: string, message: string): Refusal {
+  return { code, message, fieldErrors: { [field]: message } };
+}

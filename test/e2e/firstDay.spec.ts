@@ -1,6 +1,7 @@
+import { readServerRecords } from '../../dev/sample/serverRecords';
 import { expect, test } from './support/fixtures';
 import { createAccountInApp } from './support/hostedSignIn';
-import { readServerRecords } from '../../dev/sample/serverRecords';
+import { addFirstMedication } from './support/medicationActions';
 
 test('a new patient logs offline, is backed up on reconnect, and reads the average after a relaunch', async ({
   app,
@@ -8,13 +9,7 @@ test('a new patient logs offline, is backed up on reconnect, and reads the avera
   await app.launch({ now: '2026-05-20T07:55+01:00' });
   const { userId } = await createAccountInApp(app);
 
-  await app.tap('Health');
-  await app.tap(/^Medications/);
-  await app.tap('Add medication');
-  await app.page.getByRole('textbox', { name: 'Name' }).fill('Levodopa');
-  await app.tap('Add a time');
-  await app.tap('Done');
-  await app.tap('Save');
+  await addFirstMedication(app);
   await app.tap('Not now');
   await app.tap('Back');
   await app.tap('Home');

@@ -1,14 +1,9 @@
 import { expect, test } from './support/fixtures';
+import { addFirstMedication } from './support/medicationActions';
 
 test('an accepted offer leads to a reminder that is snoozed, then taken', async ({ app }) => {
   await app.open({ now: '2026-05-20T07:30+01:00' });
-  await app.tap('Health');
-  await app.tap(/^Medications/);
-  await app.tap('Add medication');
-  await app.page.getByRole('textbox', { name: 'Name' }).fill('Levodopa');
-  await app.tap('Add a time');
-  await app.tap('Done');
-  await app.tap('Save');
+  await addFirstMedication(app);
   await app.tap('Turn on reminders');
   await app.tap('Allow');
   await expect(app.getText('Reminders are on')).toBeVisible();

@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 import { completeSignIn, createAccountInApp, openHostedPage } from './support/hostedSignIn';
 import { answerUnlockPrompt, expireSignIn } from './support/sessionActions';
 
-const records = (factory) => [factory.buildEmergencyCard({ allergies: 'Penicillin' })];
+const buildRecords = (factory) => [factory.buildEmergencyCard({ allergies: 'Penicillin' })];
 
 test('acceptance 1: a fresh install shows the notice and sign-in, and no tabs', async ({ app }) => {
   await app.launch();
@@ -101,7 +101,11 @@ test('"Sign in again" gets past a failed unlock', async ({ app }) => {
 
 test('the shortcut opens the card straight after unlock, offline', async ({ app }) => {
   await app.goOffline();
-  await app.open({ records, session: { isQuickUnlockEnabled: true }, path: '/#emergency' });
+  await app.open({
+    records: buildRecords,
+    session: { isQuickUnlockEnabled: true },
+    path: '/#emergency',
+  });
   await expect(app.page.getByText('Penicillin')).toHaveCount(0);
 
   await answerUnlockPrompt(app, 'Recognised');

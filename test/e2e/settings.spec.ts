@@ -10,7 +10,10 @@ import {
   submitAccountDeletion,
 } from './support/sessionActions';
 
-const records = (factory) => [...createSampleRecords(2)(factory), ...buildSampleDetails(factory)];
+const buildRecords = (factory) => [
+  ...createSampleRecords(2)(factory),
+  ...buildSampleDetails(factory),
+];
 
 async function expectNothingOnServer(userId: string) {
   const profileRef = adminFirestore.doc(`users/${userId}`);
@@ -37,7 +40,7 @@ async function submitInterruptedDeletion(app, serverStep) {
 }
 
 test('acceptance 12: deleting the account clears the server and the phone', async ({ app }) => {
-  const { userId } = await app.open({ records });
+  const { userId } = await app.open({ records: buildRecords });
   expect(await readServerRecords(userId, 'doseLogs')).not.toEqual([]);
   expect(await adminAuth.getUser(userId)).toMatchObject({ uid: userId });
 
@@ -48,7 +51,7 @@ test('acceptance 12: deleting the account clears the server and the phone', asyn
 });
 
 test('a failed deletion keeps the diary, and Retry completes it', async ({ app }) => {
-  const { userId } = await app.open({ records });
+  const { userId } = await app.open({ records: buildRecords });
   const storageKeys = await listStorageKeys(app);
   await app.goOffline();
   await submitAccountDeletion(app);
@@ -65,7 +68,7 @@ test('a failed deletion keeps the diary, and Retry completes it', async ({ app }
 test('a deletion that stopped part-way is offered for Retry at the next launch', async ({
   app,
 }) => {
-  const { userId } = await app.open({ records });
+  const { userId } = await app.open({ records: buildRecords });
   await submitInterruptedDeletion(app, () =>
     adminFirestore.doc(`accounts/${userId}`).update({ status: 'deleting' }),
   );
@@ -79,7 +82,7 @@ test('a deletion that stopped part-way is offered for Retry at the next launch',
 });
 
 test('a deletion whose response was lost can be completed at the next launch', async ({ app }) => {
-  const { userId } = await app.open({ records });
+  const { userId } = await app.open({ records: buildRecords });
   await submitInterruptedDeletion(app, () => deleteServerAccount(userId));
 
   await app.relaunch();

@@ -189,11 +189,11 @@ describe('Speak for me', () => {
 
   test('an interrupted phrase leaves its successor marked as speaking', async () => {
     let finishUtterance = () => undefined;
-    function speak() {
+    function startUtterance() {
       finishUtterance();
       return new Promise((resolve) => (finishUtterance = resolve));
     }
-    await openSpeakScreen({ platform: { speech: { speak } } });
+    await openSpeakScreen({ platform: { speech: { speak: startUtterance } } });
     await pressControl(/I am not drunk/);
     await pressControl(/sit down/);
     expect(screen.getByRole('button', { name: /sit down/ })).toHaveTextContent(/Speaking/);

@@ -28,7 +28,7 @@ export function createFaultyRemote(
     return faults.mode === 'lossy' ? LOSSY_FAULTS[world.getInteger(15)] : undefined;
   }
 
-  async function transmit<Value>(handle: () => Promise<Value>): Promise<Value> {
+  async function transmitRequest<Value>(handle: () => Promise<Value>): Promise<Value> {
     const fault = pickFault();
     await world.sleep(world.getInteger(MAX_LATENCY_MS));
     if (fault === 'lost-request') throw new RemoteError('unreachable');
@@ -50,7 +50,7 @@ export function createFaultyRemote(
   async function sendRequest<Value>(userId: string, handle: () => Promise<Value>): Promise<Value> {
     await blockIfKilled(appProcess);
     if (userId !== faults.signedInUserId) throw new RemoteError('sign-in-required');
-    return transmit(handle).finally(() => blockIfKilled(appProcess));
+    return transmitRequest(handle).finally(() => blockIfKilled(appProcess));
   }
 
   return {

@@ -3,7 +3,7 @@ import { listEntityRecords } from '../../src/data/partition';
 import { ENTITY_NAMES, type EntityRecord } from '../../src/domain/records/entities';
 import type { DiaryRepository, DiaryState } from '../../src/types/diary';
 
-export function sortRecords(changes: readonly EntityRecord[]): EntityRecord[] {
+function sortRecords(changes: readonly EntityRecord[]): EntityRecord[] {
   return [...changes].sort((first, second) => (first.record.id < second.record.id ? -1 : 1));
 }
 

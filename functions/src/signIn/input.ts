@@ -9,7 +9,7 @@ const MAX_EMAIL_LENGTH = 254;
 const EMAIL_MESSAGE = 'Enter one e-mail address, in full.';
 
 /** Converts full-width characters, and removes the invisible ones that pasting can add. */
-function normaliseText(text: string): string {
+function normalizeText(text: string): string {
   return text
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
@@ -18,12 +18,12 @@ function normaliseText(text: string): string {
 
 /** U+30FC is what a Japanese keyboard types for the dash key. */
 function removeSeparators(text: string): string {
-  return normaliseText(text).replace(/[\s\p{Dash}\u30FC]/gu, '');
+  return normalizeText(text).replace(/[\s\p{Dash}\u30FC]/gu, '');
 }
 
 const emailInput = z
   .string(EMAIL_MESSAGE)
-  .transform((text) => normaliseText(text).toLowerCase())
+  .transform((text) => normalizeText(text).toLowerCase())
   .pipe(z.email(EMAIL_MESSAGE).max(MAX_EMAIL_LENGTH, 'That e-mail address is too long.'));
 
 const nameInput = z
@@ -34,7 +34,7 @@ const nameInput = z
       .replace(/[\s\p{Cc}]+/gu, ' ')
       .trim(),
   )
-  .refine((text) => normaliseText(text) !== '', 'Enter your name.')
+  .refine((text) => normalizeText(text) !== '', 'Enter your name.')
   .refine((text) => text.length <= MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`);
 
 function parseIdentifier(text: string): Applicant | null {
@@ -51,7 +51,7 @@ const identifierInput = z
     const applicant = parseIdentifier(text);
     if (applicant) return applicant;
     context.addIssue(
-      normaliseText(text).includes('@')
+      normalizeText(text).includes('@')
         ? EMAIL_MESSAGE
         : 'Enter your e-mail address, or check the 12 letters and digits of your account ID.',
     );

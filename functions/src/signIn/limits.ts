@@ -7,7 +7,7 @@ const DAY_MS = 24 * HOUR_MS;
 export const CODE_LENGTH = 8;
 export const CODE_LIFETIME_MINUTES = 15;
 export const MAX_TRIES_PER_CODE = 5;
-export const AUTHORIZATION_CODE_LIFETIME_MS = MINUTE_MS;
+export const AUTHORIZATION_CODE_LIFETIME_MS = 60_000;
 
 /** At most `count` events in any period of `windowMs`. */
 interface RateLimit {

@@ -1,7 +1,7 @@
-import { FirebaseError } from 'firebase/app';
 import { doc, getDoc } from 'firebase/firestore/lite';
 
 import type { FirebaseConnection } from './connection';
+import { hasFirebaseCode } from './firebaseErrors';
 
 /**
  * Needs no sign-in to report `deleted`, because the rules let any caller who knows `userId` see
@@ -16,7 +16,7 @@ export async function fetchAccountStatus(
     if (!snapshot.exists()) return 'deleted';
     return snapshot.get('status') === 'active' ? 'active' : 'deleting';
   } catch (error) {
-    if (error instanceof FirebaseError && error.code === 'permission-denied') {
+    if (hasFirebaseCode(error, 'permission-denied')) {
       return 'sign-in-required';
     }
     throw error;

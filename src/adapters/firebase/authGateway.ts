@@ -1,13 +1,14 @@
-import { FirebaseError } from 'firebase/app';
 import { signInWithCustomToken } from 'firebase/auth';
 import pTimeout, { TimeoutError } from 'p-timeout';
 import { z } from 'zod';
 
 import type { AuthGateway, SignInMode, SignInResult } from '../../types/auth';
 import type { FirebaseConnection } from './connection';
+import { hasFirebaseCode } from './firebaseErrors';
 import { clearAuthRequest, loadAuthRequest } from './pendingAuthRequest';
 import { requestAccountDeletion } from './requestAccountDeletion';
 
+const APP_REDIRECT_URI = 'daytide://sign-in';
 /** Allows for a cold start of the function. */
 const REQUEST_TIMEOUT_MS = 20_000;
 const AUTH_NETWORK_ERROR_CODES = ['auth/network-request-failed', 'auth/timeout'];
@@ -35,14 +36,13 @@ async function fetchIfReachable(url: string, init: RequestInit): Promise<Respons
 }
 
 function isNetworkError(error: unknown): boolean {
-  if (error instanceof TimeoutError) return true;
-  return error instanceof FirebaseError && AUTH_NETWORK_ERROR_CODES.includes(error.code);
+  return error instanceof TimeoutError || hasFirebaseCode(error, ...AUTH_NETWORK_ERROR_CODES);
 }
 
 /** `redirectUri` must be in the server's ALLOWED_REDIRECT_URIS. */
 export function createAuthGateway(
   connection: FirebaseConnection,
-  redirectUri: string,
+  redirectUri = APP_REDIRECT_URI,
 ): AuthGateway {
   const { secrets } = connection;
   const authorizationEndpoint = `${connection.functionsUrl}/issueToken`;

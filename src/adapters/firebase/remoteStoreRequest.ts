@@ -1,4 +1,3 @@
-import { FirebaseError } from 'firebase/app';
 import { signOut, type User } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore/lite';
 import pTimeout from 'p-timeout';
@@ -6,6 +5,7 @@ import pTimeout from 'p-timeout';
 import { RemoteError } from '../../types/remote';
 import { fetchAccountStatus } from './accountStatus';
 import type { FirebaseConnection } from './connection';
+import { hasFirebaseCode } from './firebaseErrors';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
@@ -16,10 +16,6 @@ const INVALID_TOKEN_CODES = [
   'auth/invalid-refresh-token',
 ];
 const DENIAL_CODES = ['permission-denied', 'failed-precondition', 'invalid-argument'];
-
-function hasErrorCode(error: unknown, codes: readonly string[]): boolean {
-  return error instanceof FirebaseError && codes.includes(error.code);
-}
 
 /** Returns the signed-in user if that is `userId` and its ID token is valid or was refreshed. */
 async function findSignedInUser(
@@ -35,7 +31,7 @@ async function findSignedInUser(
     await user.getIdToken(forceRefresh);
     return user;
   } catch (error) {
-    if (!hasErrorCode(error, INVALID_TOKEN_CODES)) throw error;
+    if (!hasFirebaseCode(error, ...INVALID_TOKEN_CODES)) throw error;
     // While Auth holds an invalid refresh token, Firestore cannot send any request.
     if (auth.currentUser === user) await signOut(auth);
     return null;
@@ -57,7 +53,7 @@ export async function sendRequest<Value>(
   }
 
   const response = sendAsUser({ forceRefresh: false }).catch((error: unknown) => {
-    if (!hasErrorCode(error, ['unauthenticated'])) throw error;
+    if (!hasFirebaseCode(error, 'unauthenticated')) throw error;
     // After the device clock is set back, Auth takes an expired ID token for a valid one.
     return sendAsUser({ forceRefresh: true });
   });
@@ -66,7 +62,7 @@ export async function sendRequest<Value>(
     return await pTimeout(response, { milliseconds: REQUEST_TIMEOUT_MS });
   } catch (error) {
     if (error instanceof RemoteError) throw error;
-    const code = hasErrorCode(error, DENIAL_CODES) ? 'denied' : 'unreachable';
+    const code = hasFirebaseCode(error, ...DENIAL_CODES) ? 'denied' : 'unreachable';
     throw new RemoteError(code, { cause: error });
   }
 }

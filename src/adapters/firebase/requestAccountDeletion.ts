@@ -1,10 +1,10 @@
-import { FirebaseError } from 'firebase/app';
 import { httpsCallableFromURL } from 'firebase/functions';
 import pTimeout from 'p-timeout';
 
 import type { AuthGateway } from '../../types/auth';
 import { fetchAccountStatus } from './accountStatus';
 import type { FirebaseConnection } from './connection';
+import { hasFirebaseCode } from './firebaseErrors';
 
 const STATUS_TIMEOUT_MS = 20_000;
 /**
@@ -24,7 +24,7 @@ async function callDeleteAccount(connection: FirebaseConnection, userId: string)
     await httpsCallableFromURL(connection.getFunctions(), url, { timeout: DELETION_TIMEOUT_MS })();
     return true;
   } catch (error) {
-    if (error instanceof FirebaseError && error.code === 'functions/unauthenticated') return false;
+    if (hasFirebaseCode(error, 'functions/unauthenticated')) return false;
     throw error;
   }
 }

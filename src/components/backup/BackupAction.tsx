@@ -13,7 +13,7 @@ function isBackedUp({ blocker, pendingCount }: SyncState): boolean {
   return blocker === null && pendingCount === 0;
 }
 
-/** The one thing that the user can do about the backup's current state. */
+/** The action that applies to the current `blocker`. */
 export function BackupAction() {
   const navigation = useNavigation();
   const session = useSession();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { getClockTime, getLocalDay } from '../../domain/time/calendar';
+import { getLocalDay, getLocalTime } from '../../domain/time/calendar';
 import { formatRelativeDay } from '../../domain/time/format';
 import { useToday } from '../../hooks/useNow';
 import { useSyncState } from '../../hooks/useSyncState';
@@ -21,7 +21,7 @@ function useLastBackupText(): string {
   const instant = useSyncState((state) => state.lastSyncedAt);
   if (instant === null) return 'Not yet on this phone';
   const day = formatRelativeDay(getLocalDay(instant, clock), today);
-  return `${day} at ${getClockTime(instant, clock.getOffsetMinutes(instant))}`;
+  return `${day} at ${getLocalTime(instant, clock)}`;
 }
 
 export function BackupPanel() {

@@ -5,6 +5,7 @@ import { MIN_TARGET_SIZE, RADIUS } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatCount } from '../../domain/labels';
 import { useSyncState } from '../../hooks/useSyncState';
+import { isDiaryComplete } from '../../services/completeness';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
@@ -21,9 +22,7 @@ interface BadgeContent {
 function useBadgeContent(): BadgeContent | null {
   const pendingCount = useSyncState((state) => state.pendingCount);
   const blocker = useSyncState((state) => state.blocker);
-  const isRestoring = useSyncState(
-    (state) => state.restore !== null || state.damagedMonths.length > 0,
-  );
+  const isRestoring = !useSyncState(isDiaryComplete);
   const isUploadSlow = useSustainedFlag(pendingCount > 0);
   const isRestoreSlow = useSustainedFlag(isRestoring);
 

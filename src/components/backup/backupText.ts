@@ -1,6 +1,7 @@
 import { formatCount } from '../../domain/labels';
 import type { EntityName } from '../../domain/records/entities';
 import { formatMonth } from '../../domain/time/format';
+import { isDiaryComplete } from '../../services/completeness';
 import type { SyncBlocker, SyncState } from '../../types/sync';
 import type { IconName } from '../common/Icon';
 
@@ -82,7 +83,7 @@ export function describeBackup(state: SyncState): BackupStatus {
       explanation: 'Your records are saved on this phone. You can carry on as usual.',
     };
   }
-  if (state.restore || state.damagedMonths.length > 0) {
+  if (!isDiaryComplete(state)) {
     return {
       icon: 'cloud-download-outline',
       title: 'Copying to this phone',

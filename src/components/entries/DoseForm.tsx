@@ -3,12 +3,12 @@ import { useRef } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { useCommandContext } from '../../contexts/AccountContext';
-import { listMedicationChoices } from '../../domain/medicationChoices';
-import { formatAmount } from '../../domain/labels';
 import { getDefaultAmount } from '../../domain/doses/planDose';
+import { formatAmount } from '../../domain/labels';
+import { listMedicationChoices } from '../../domain/medicationChoices';
 import type { DoseLog } from '../../domain/records/events';
 import type { Refusal } from '../../domain/refusal';
-import { getClockTime, type DayKey } from '../../domain/time/calendar';
+import { getLocalTime, type DayKey } from '../../domain/time/calendar';
 import { getInitialEventTime } from '../../domain/time/initialEventTime';
 import { useDiary } from '../../hooks/useDiary';
 import { useToday } from '../../hooks/useNow';
@@ -58,7 +58,7 @@ export function DoseForm({ existing, day }: DoseFormProps) {
   const takenAt = useWatch({ control, name: 'takenAt' });
 
   const medication = medications.find(({ id }) => id === medicationId.value);
-  const time = getClockTime(takenAt, clock.getOffsetMinutes(takenAt));
+  const time = getLocalTime(takenAt, clock);
   const amount =
     amountField.value ??
     (medication ? formatAmount(getDefaultAmount(medication, takenAt, time)) : '');

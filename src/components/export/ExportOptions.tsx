@@ -1,5 +1,5 @@
 import { useSyncState } from '../../hooks/useSyncState';
-import { isDiaryComplete } from '../../services/export/exportSource';
+import { isDiaryComplete } from '../../services/completeness';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

@@ -1,6 +1,7 @@
 import { usePlatform } from '../../contexts/PlatformContext';
 import type { Round } from '../../domain/adherence/rounds';
-import { formatDose, formatRoundTitle } from '../../domain/reminders/content';
+import { formatDose } from '../../domain/labels';
+import { formatRoundTitle } from '../../domain/reminders/content';
 import type { Instant } from '../../domain/time/calendar';
 import { formatEventTime } from '../../domain/time/eventTime';
 import { useToday } from '../../hooks/useNow';

@@ -7,10 +7,10 @@ import type { Round } from '../../domain/adherence/rounds';
 import { formatRoundTitle } from '../../domain/reminders/content';
 import { resolveReminder } from '../../domain/reminders/resolveReminder';
 import { createSnooze } from '../../domain/reminders/snoozes';
-import { getClockTime, getLocalDay, type Instant } from '../../domain/time/calendar';
+import { getLocalDay, getLocalTime, type Instant } from '../../domain/time/calendar';
 import { useLogFeedback } from '../../hooks/useLogFeedback';
 import { logRound } from '../../services/commands/doseCommands';
-import { loadRounds } from '../../services/commands/doseWrites';
+import { loadRounds } from '../../services/loadRounds';
 import type { ReminderResponse } from '../../types/notifications';
 import { LateTakenSheet } from './LateTakenSheet';
 import { useReminderService } from './useReminderService';
@@ -40,7 +40,7 @@ export function ReminderResponder({ canShowSheet, onOpen }: ReminderResponderPro
 
   async function snoozeRound(round: Round) {
     const snooze = createSnooze(round, clock.now());
-    const snoozeTime = getClockTime(snooze.at, clock.getOffsetMinutes(snooze.at));
+    const snoozeTime = getLocalTime(snooze.at, clock);
     if (await service.snoozeRound(snooze)) toaster.showSuccess(`Snoozed until ${snoozeTime}`);
     else toaster.showError('That reminder could not be snoozed, so it will not repeat.');
   }

@@ -1,7 +1,13 @@
 import type { DoseLog } from '../records/events';
-import type { Refusal } from '../refusal';
-import { getClockTime, MINUTES_PER_DAY, toEpochMinute, type Instant } from '../time/calendar';
-import { checkEventTime, createFieldRefusal, getEventReference } from '../time/eventTime';
+import { createFieldRefusal, type Refusal } from '../refusal';
+import {
+  getClockTime,
+  getDistanceMinutes,
+  MINUTES_PER_DAY,
+  toEpochMinute,
+  type Instant,
+} from '../time/calendar';
+import { checkEventTime, getEventReference } from '../time/eventTime';
 import { findLastTakenDose } from './lastLogged';
 
 const DUPLICATE_WINDOW_MINUTES = 10;
@@ -20,8 +26,7 @@ export function checkDuplicateDose(log: DoseLog, storedLogs: readonly DoseLog[])
   if (log.status === 'skipped') return null;
   const nearbyLogs = storedLogs.filter(
     ({ id, takenAt }) =>
-      id !== log.id &&
-      Math.abs(toEpochMinute(takenAt) - toEpochMinute(log.takenAt)) <= DUPLICATE_WINDOW_MINUTES,
+      id !== log.id && getDistanceMinutes(takenAt, log.takenAt) <= DUPLICATE_WINDOW_MINUTES,
   );
   const duplicate = findLastTakenDose(nearbyLogs, log.medicationId);
   if (!duplicate) return null;

@@ -1,5 +1,5 @@
 import { findNextRound, type Round } from '../adherence/rounds';
-import { toEpochMinute, type Instant } from '../time/calendar';
+import { getDistanceMinutes, type Instant } from '../time/calendar';
 import { hasMatchWindowOpened } from './planDose';
 
 /** A logged round stays on the card this long, so a late extra tap cannot log the next one. */
@@ -14,8 +14,7 @@ function isJustLogged(round: Round, now: Instant): boolean {
   if (round.pendingDoses.length > 0) return false;
   return round.doses.some(
     ({ settlingLog: log }) =>
-      log?.status === 'taken' &&
-      Math.abs(toEpochMinute(now) - toEpochMinute(log.takenAt)) <= LOGGED_DISPLAY_MINUTES,
+      log?.status === 'taken' && getDistanceMinutes(now, log.takenAt) <= LOGGED_DISPLAY_MINUTES,
   );
 }
 

@@ -4,7 +4,7 @@ import type { ScheduledDose } from '../adherence/scheduledDoses';
 import { listRegimenDoses } from '../medications/regimen';
 import type { Medication, Regimen } from '../records/medication';
 import {
-  getClockTime,
+  getLocalTime,
   MINUTES_PER_DAY,
   toEpochMinute,
   toMinuteOfDay,
@@ -79,7 +79,7 @@ export function planDose(
   const scheduledDose = findCurrentRound(medicationRounds, takenAt)?.pendingDoses[0];
   if (scheduledDose) return planScheduledDose(scheduledDose, takenAt);
 
-  const time = getClockTime(takenAt, zone.getOffsetMinutes(takenAt));
+  const time = getLocalTime(takenAt, zone);
   return { medication, amount: getDefaultAmount(medication, takenAt, time), scheduledDose: null };
 }
 

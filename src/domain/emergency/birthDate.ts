@@ -14,7 +14,7 @@ const partInput = z
 const partsInput = z.object({ day: partInput, month: partInput, year: partInput });
 
 /** The parts are typed separately, so that 03/04 is never ambiguous. */
-export type BirthDateDraft = z.input<typeof partsInput>;
+type BirthDateDraft = z.input<typeof partsInput>;
 
 /** Schema from typed parts to a day key, or `null` when all of them are empty. */
 export function createBirthDateInput(today: DayKey) {

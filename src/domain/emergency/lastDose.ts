@@ -1,5 +1,5 @@
 import { listLastTakenDoses, listRecentMonths } from '../doses/lastLogged';
-import { formatDoseAmount, formatMedicationName } from '../labels';
+import { formatLoggedDose } from '../labels';
 import type { DoseLog } from '../records/events';
 import { MINUTES_PER_DAY, toEpochMinute, type DayKey, type Instant } from '../time/calendar';
 import { formatEventTime } from '../time/eventTime';
@@ -30,9 +30,6 @@ export function describeLastDose(
   const isWithinDay = elapsedMinutes > 0 && elapsedMinutes < MINUTES_PER_DAY;
   return {
     headline: isWithinDay ? `${time} (${formatDuration(elapsedMinutes)} ago)` : time,
-    doseLines: lastLogs.map(
-      ({ medicationName, medicationStrength, amount, medicationForm }) =>
-        `${formatMedicationName(medicationName, medicationStrength)}, ${formatDoseAmount(amount, medicationForm)}`,
-    ),
+    doseLines: lastLogs.map(formatLoggedDose),
   };
 }

@@ -1,12 +1,7 @@
 import { MAX_OFF_PERIOD_MS, type OffPeriod } from '../records/events';
-import type { Refusal } from '../refusal';
+import { createFieldRefusal, type Refusal } from '../refusal';
 import type { DayKey, Instant } from '../time/calendar';
-import {
-  checkEventTime,
-  createFieldRefusal,
-  formatEventTime,
-  getEventReference,
-} from '../time/eventTime';
+import { checkEventTime, formatEventTime, getEventReference } from '../time/eventTime';
 import { hasOverlap } from './overlap';
 
 interface OffPeriodCheck {

@@ -1,5 +1,5 @@
-import type { DiaryEvents, OffPeriod } from '../records/events';
-import { getEpochDay, toEpochDay, type DayKey } from '../time/calendar';
+import { getEventEpochDay, type DiaryEvents, type OffPeriod } from '../records/events';
+import { toEpochDay, type DayKey } from '../time/calendar';
 import { formatEventTime } from '../time/eventTime';
 import { collectOffDays } from './offTime';
 
@@ -15,9 +15,7 @@ export function getTodayOffStatus(
   if (openPeriods.length > 0 || collectOffDays(events.offPeriods).has(todayEpochDay)) {
     return 'has-off-time';
   }
-  const isStated = events.noOffDays.some(
-    ({ at, offsetMinutes }) => getEpochDay(at, offsetMinutes) === todayEpochDay,
-  );
+  const isStated = events.noOffDays.some((entry) => getEventEpochDay(entry) === todayEpochDay);
   return isStated ? 'no-off-time' : 'not-stated';
 }
 

@@ -11,7 +11,9 @@ export interface OffSegment {
 
 /** The `id` breaks ties, so that every device derives the same order. */
 export function sortOffPeriods(periods: readonly OffPeriod[]): OffPeriod[] {
-  return [...periods].sort((a, b) => a.startAt - b.startAt || (a.id < b.id ? -1 : 1));
+  return [...periods].sort(
+    (first, second) => first.startAt - second.startAt || (first.id < second.id ? -1 : 1),
+  );
 }
 
 /**

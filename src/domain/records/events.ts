@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { DAY_MS } from '../time/calendar';
+import { DAY_MS, getEpochDay } from '../time/calendar';
 import {
   amountField,
   clockTimeField,
@@ -116,4 +116,8 @@ export const EMPTY_EVENTS: DiaryEvents = {
 export function getEventInstant(event: DiaryEvent): number {
   if ('takenAt' in event) return event.takenAt;
   return 'startAt' in event ? event.startAt : event.at;
+}
+
+export function getEventEpochDay(event: DiaryEvent): number {
+  return getEpochDay(getEventInstant(event), event.offsetMinutes);
 }

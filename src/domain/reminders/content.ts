@@ -1,6 +1,5 @@
 import type { Round } from '../adherence/rounds';
-import type { ScheduledDose } from '../adherence/scheduledDoses';
-import { formatDoseAmount, formatMedicationName } from '../labels';
+import { formatDose } from '../labels';
 import type { ClockTime } from '../time/calendar';
 import type { ReminderRequest, ReminderTrigger } from './request';
 
@@ -11,19 +10,11 @@ export function formatRoundTitle(time: ClockTime): string {
   return `Your ${time} medication`;
 }
 
-/** Formats a dose as "Levodopa 100 mg, 1½ tablets". */
-export function formatDose({
-  medication: { name, strength, form },
-  amount,
-}: ScheduledDose): string {
-  return `${formatMedicationName(name, strength)}, ${formatDoseAmount(amount, form)}`;
-}
-
 export function formatRoundBody(round: Round, showsNames: boolean): string {
   return showsNames ? round.pendingDoses.map(formatDose).join('\n') : PRIVATE_BODY;
 }
 
-export function createRoundRequest(
+export function createRoundReminder(
   id: string,
   roundTime: ClockTime,
   body: string,

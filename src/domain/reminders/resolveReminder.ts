@@ -1,6 +1,11 @@
 import { MATCH_WINDOW_MINUTES } from '../adherence/matchMinutes';
 import type { Round } from '../adherence/rounds';
-import { MINUTES_PER_DAY, toEpochMinute, type ClockTime, type Instant } from '../time/calendar';
+import {
+  getDistanceMinutes,
+  MINUTES_PER_DAY,
+  type ClockTime,
+  type Instant,
+} from '../time/calendar';
 
 /** For this long after delivery, Taken is read as "taken just now". */
 const CURRENT_REMINDER_MINUTES = 30;
@@ -8,10 +13,6 @@ const CURRENT_REMINDER_MINUTES = 30;
 type ResolvedReminder =
   /** `late`: the time of the dose cannot be inferred from the time of the response. */
   { state: 'current' | 'late'; round: Round } | { state: 'already-logged' | 'out-of-date' };
-
-function getDistanceMinutes(first: Instant, second: Instant): number {
-  return Math.abs(toEpochMinute(first) - toEpochMinute(second));
-}
 
 /** Finds the round of a delivered reminder. A repeating notification carries no date of its own. */
 export function resolveReminder(

@@ -1,6 +1,6 @@
 import type { CalendarDay } from '../adherence/scheduledDoses';
 import type { ClockTime, Instant } from '../time/calendar';
-import { createRoundRequest, PRIVATE_BODY } from './content';
+import { createRoundReminder, PRIVATE_BODY } from './content';
 import type { ReminderRequest } from './request';
 
 export const DAYS_PER_WEEK = 7;
@@ -40,7 +40,12 @@ function createDatedRequests(time: ClockTime, slots: readonly ReminderSlot[]): R
   return slots.flatMap(({ day, at, body }) =>
     body === null
       ? []
-      : createRoundRequest(`dated/${day}/${time}`, time, body, { type: 'calendar', day, time, at }),
+      : createRoundReminder(`dated/${day}/${time}`, time, body, {
+          type: 'calendar',
+          day,
+          time,
+          at,
+        }),
   );
 }
 
@@ -55,7 +60,7 @@ export function selectTriggers(
 ): ReminderRequest[] {
   const dailyBody = findRepeatingBody(slots, exactDayCount);
   if (dailyBody !== null) {
-    return [createRoundRequest(`daily/${time}`, time, dailyBody, { type: 'daily', time })];
+    return [createRoundReminder(`daily/${time}`, time, dailyBody, { type: 'daily', time })];
   }
 
   return slots.slice(0, DAYS_PER_WEEK).flatMap(({ epochDay }, firstIndex) => {
@@ -66,6 +71,6 @@ export function selectTriggers(
       return createDatedRequests(time, coveredSlots);
     }
     const trigger = { type: 'weekly', weekday: getWeekday(epochDay), time } as const;
-    return createRoundRequest(`weekly/${trigger.weekday}/${time}`, time, weeklyBody, trigger);
+    return createRoundReminder(`weekly/${trigger.weekday}/${time}`, time, weeklyBody, trigger);
   });
 }

@@ -2,7 +2,7 @@
 
 import type { Round } from '../adherence/rounds';
 import { MINUTE_MS, type ClockTime, type DayKey, type Instant } from '../time/calendar';
-import { createRoundRequest, formatRoundBody } from './content';
+import { createRoundReminder, formatRoundBody } from './content';
 import type { ReminderRequest } from './request';
 
 export const SNOOZE_MINUTES = 10;
@@ -37,7 +37,7 @@ export function planSnoozes(
     if (!snooze || round.pendingDoses.length === 0) return [];
     const { day, time, at } = snooze;
     const id = [ID_PREFIX, day, time, at].join('/');
-    return createRoundRequest(id, time, formatRoundBody(round, showsNames), {
+    return createRoundReminder(id, time, formatRoundBody(round, showsNames), {
       type: 'instant',
       at,
     });

@@ -40,6 +40,11 @@ export function toEpochMinute(instant: Instant): number {
   return Math.floor(instant / MINUTE_MS);
 }
 
+/** Returns the whole minutes between two instants, in either order. */
+export function getDistanceMinutes(first: Instant, second: Instant): number {
+  return Math.abs(toEpochMinute(first) - toEpochMinute(second));
+}
+
 /** Returns the local day as a count of days since 1970-01-01. */
 export function getEpochDay(instant: Instant, offsetMinutes: number): number {
   return Math.floor((instant + offsetMinutes * MINUTE_MS) / DAY_MS);
@@ -117,6 +122,10 @@ export function toZonedInstant(instant: Instant, zone: TimeZone): ZonedInstant {
 
 export function getLocalDay(instant: Instant, zone: TimeZone): DayKey {
   return getDayKey(instant, zone.getOffsetMinutes(instant));
+}
+
+export function getLocalTime(instant: Instant, zone: TimeZone): ClockTime {
+  return getClockTime(instant, zone.getOffsetMinutes(instant));
 }
 
 /**

@@ -1,5 +1,5 @@
 import { getEventInstant, type DiaryEvent } from '../records/events';
-import type { Refusal, RefusalCode } from '../refusal';
+import { createFieldRefusal, type Refusal } from '../refusal';
 import {
   addDays,
   getClockTime,
@@ -14,11 +14,6 @@ import {
 import { formatRelativeDay } from './format';
 
 const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;
-
-/** Creates a refusal whose message a form shows beside `field`. */
-export function createFieldRefusal(code: RefusalCode, field: string, message: string): Refusal {
-  return { code, message, fieldErrors: { [field]: message } };
-}
 
 /** Refuses an `instant` more than five minutes after `now`, or before the Unix epoch. */
 export function checkEventTime(instant: Instant, now: Instant, field: string): Refusal | null {

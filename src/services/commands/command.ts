@@ -5,6 +5,7 @@ import type { Account } from '../../types/account';
 import type { Clock } from '../../types/clock';
 import type { DiaryRepository } from '../../types/diary';
 import type { Platform } from '../../types/platform';
+import { hasReferenceData } from '../completeness';
 
 export interface CommandContext {
   userId: string;
@@ -21,8 +22,14 @@ export function createCommandContext(
   { userId, repository, sync }: Account,
   { clock, createId }: Pick<Platform, 'clock' | 'createId'>,
 ): CommandContext {
-  const hasReferenceData = () => sync.store.getState().restore?.hasReferenceData ?? true;
-  return { userId, repository, clock, createId, hasReferenceData, mutex: new Mutex() };
+  return {
+    userId,
+    repository,
+    clock,
+    createId,
+    hasReferenceData: () => hasReferenceData(sync.store.getState()),
+    mutex: new Mutex(),
+  };
 }
 
 /**

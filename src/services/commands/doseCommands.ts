@@ -11,6 +11,7 @@ import { TEXT_LIMITS } from '../../domain/records/limits';
 import { createFailure } from '../../domain/refusal';
 import { getLocalDay, type ClockTime, type DayKey, type Instant } from '../../domain/time/calendar';
 import { getEventZone } from '../../domain/time/eventTime';
+import { loadRounds } from '../loadRounds';
 import { defineCommand } from './command';
 import {
   copyMedicationFields,
@@ -18,7 +19,7 @@ import {
   findMedication,
   MEDICATION_NOT_FOUND,
 } from './doseRecords';
-import { loadRounds, writeDoseLog, writeNewDoseLogs } from './doseWrites';
+import { writeDoseLog, writeNewDoseLogs } from './doseWrites';
 import { EVENT_NOT_FOUND, findStoredEvent, mergeEdit } from './eventRecords';
 
 interface LogOptions {

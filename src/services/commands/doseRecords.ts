@@ -1,8 +1,8 @@
 import { getRegimenAt, type PlannedDose } from '../../domain/doses/planDose';
 import type { DoseLog } from '../../domain/records/events';
 import type { Medication } from '../../domain/records/medication';
+import { createFieldRefusal } from '../../domain/refusal';
 import type { Instant } from '../../domain/time/calendar';
-import { createFieldRefusal } from '../../domain/time/eventTime';
 import type { CommandContext } from './command';
 import { createEventFields } from './eventRecords';
 

@@ -1,12 +1,9 @@
-import { getMatchingRange } from '../../domain/adherence/matchDoses';
-import { getRoundsRange, listRounds, type Round } from '../../domain/adherence/rounds';
 import { checkDuplicateDose } from '../../domain/doses/checkDose';
 import { bindNumbersToUnits } from '../../domain/labels';
 import type { DoseLog } from '../../domain/records/events';
 import { createFailure, createSuccess, type Refusal, type Result } from '../../domain/refusal';
-import { getLocalDay, listMonths, type DayKey } from '../../domain/time/calendar';
+import { getLocalDay } from '../../domain/time/calendar';
 import { checkEventTime, formatEventTime } from '../../domain/time/eventTime';
-import { loadEvents } from '../loadEvents';
 import type { CommandContext } from './command';
 import { loadEventsAround } from './eventRecords';
 import { saveNewEvents, type LogReceipt } from './logReceipt';
@@ -16,17 +13,6 @@ interface DoseCheckOptions {
   stored?: DoseLog;
   /** True once the user has answered yes to the duplicate question. */
   allowDuplicate?: boolean;
-}
-
-/** Lists the rounds of `day` and its adjacent days, from the stored records. */
-export async function loadRounds(
-  { repository, clock }: CommandContext,
-  day: DayKey,
-): Promise<Round[]> {
-  const range = getRoundsRange(day);
-  const events = await loadEvents(repository, listMonths(getMatchingRange(range)));
-  const { medications } = repository.store.getState();
-  return listRounds({ medications, events, range, now: clock.now(), zone: clock });
 }
 
 /** Checks only what differs from `stored`, so that editing a note raises no question again. */

@@ -10,14 +10,19 @@ import { getStopDay, isExplicitlyStopped } from '../../domain/medications/status
 import { createTombstone } from '../../domain/records/entities';
 import { COUNT_LIMITS } from '../../domain/records/limits';
 import type { Medication } from '../../domain/records/medication';
-import { createFailure, createSuccess, type Refusal, type Result } from '../../domain/refusal';
+import {
+  createFailure,
+  createFieldRefusal,
+  createSuccess,
+  type Refusal,
+  type Result,
+} from '../../domain/refusal';
 import { toZonedInstant, type DayKey, type ZonedInstant } from '../../domain/time/calendar';
-import { createFieldRefusal } from '../../domain/time/eventTime';
 import { formatDay } from '../../domain/time/format';
 import { createRecordFields, defineCommand, type CommandContext } from './command';
 import { findMedication } from './doseRecords';
 
-const MEDICATION_NOT_FOUND: Refusal = {
+const MEDICATION_DELETED: Refusal = {
   code: 'not-found',
   message: 'This medication has been deleted, so it cannot be changed.',
 };
@@ -48,7 +53,7 @@ async function updateMedication(
 ): Promise<Result<Medication>> {
   const { repository, clock } = context;
   const stored = findMedication(context, medicationId);
-  if (!stored) return createFailure(MEDICATION_NOT_FOUND);
+  if (!stored) return createFailure(MEDICATION_DELETED);
 
   const record = update(stored, toZonedInstant(clock.now(), clock));
   if (exceedsRevisionLimit(record)) return createFailure(REVISION_LIMIT_REACHED);

@@ -3,7 +3,8 @@ import { formatIsoLocalTime } from '../../domain/time/format';
 import type { Account } from '../../types/account';
 import type { Clock } from '../../types/clock';
 import type { SharedFile } from '../../types/device';
-import { isDiaryComplete, readExportMonths, type ExportControls } from './exportSource';
+import { isDiaryComplete } from '../completeness';
+import { readExportMonths, type ExportControls } from './exportSource';
 import { generateCsv } from './generateCsv';
 import { generateJson } from './generateJson';
 

@@ -1,7 +1,6 @@
 import { EMPTY_EVENTS, type DiaryEvents } from '../../domain/records/events';
 import { addMonths, type MonthKey } from '../../domain/time/calendar';
 import type { DiaryRepository } from '../../types/diary';
-import type { SyncState } from '../../types/sync';
 
 export interface ExportMonth {
   month: MonthKey;
@@ -44,9 +43,4 @@ export async function* readExportMonths(
     await yieldToEventLoop();
     if (signal?.aborted) throw new Error('The export was aborted.');
   }
-}
-
-/** False while part of the diary is only in the backup. */
-export function isDiaryComplete({ restore, damagedMonths }: SyncState): boolean {
-  return restore === null && damagedMonths.length === 0;
 }

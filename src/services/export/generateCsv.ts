@@ -39,7 +39,10 @@ function listDayTotalRows({ month, events }: ExportMonth, adjacentPeriods: OffPe
 }
 
 /** An off period of one of `adjacentMonths` can run into `current`, or overlap one of its own. */
-function formatMonth(current: ExportMonth, adjacentMonths: (ExportMonth | undefined)[]): string {
+function formatMonthRows(
+  current: ExportMonth,
+  adjacentMonths: (ExportMonth | undefined)[],
+): string {
   const adjacentPeriods = adjacentMonths.flatMap((adjacent) => adjacent?.events.offPeriods ?? []);
   const rows = [
     ...listTimelineEntries(current.events).reverse().map(createEntryRow),
@@ -56,11 +59,11 @@ export async function* generateCsv({ months, isComplete }: ExportSource): AsyncG
   let previous: ExportMonth | undefined;
   let current: ExportMonth | undefined;
   for await (const next of months) {
-    if (current) yield formatMonth(current, [previous, next]);
+    if (current) yield formatMonthRows(current, [previous, next]);
     previous = current;
     current = next;
   }
-  if (current) yield formatMonth(current, [previous]);
+  if (current) yield formatMonthRows(current, [previous]);
 
   if (!isComplete()) yield formatRows([INCOMPLETE_ROW]);
 }

@@ -19,7 +19,7 @@ export const DEFAULT_REMINDER_PREFERENCES: ReminderPreferences = {
   hasChosen: false,
 };
 
-function getStorageKey(userId: string): string {
+function getPreferencesKey(userId: string): string {
   return `${getAccountPrefix(userId)}reminders`;
 }
 
@@ -30,7 +30,7 @@ function getNewPhoneKey(userId: string): string {
 /** Rejects if the values cannot be read: the defaults would cancel the user's reminders. */
 export async function loadReminderValues(storage: KeyValueStore, userId: string) {
   const [text, newPhoneText] = await storage.getMany([
-    getStorageKey(userId),
+    getPreferencesKey(userId),
     getNewPhoneKey(userId),
   ]);
   return {
@@ -48,5 +48,5 @@ export function saveReminderPreferences(
   userId: string,
   preferences: ReminderPreferences,
 ): Promise<void> {
-  return storage.setMany([[getStorageKey(userId), JSON.stringify(preferences)]]);
+  return storage.setMany([[getPreferencesKey(userId), JSON.stringify(preferences)]]);
 }

@@ -66,7 +66,7 @@ function createReminderService({ userId, repository }: Account, platform: Remind
     return values.preferences;
   }
 
-  async function reconcile(newSnoozes: readonly Snooze[] = []) {
+  async function reconcileReminders(newSnoozes: readonly Snooze[] = []) {
     const preferences = store.getState().preferences ?? (await loadPreferences());
     const status = await notifications.getStatus();
     store.setState({ status });
@@ -74,7 +74,7 @@ function createReminderService({ userId, repository }: Account, platform: Remind
     store.setState({ hasFailed: false });
   }
 
-  const refreshReminders = () => runOperation(reconcile);
+  const refreshReminders = () => runOperation(reconcileReminders);
 
   function updatePreferences(patch: Partial<ReminderPreferences>) {
     store.setState({ isOfferVisible: false });
@@ -84,7 +84,7 @@ function createReminderService({ userId, repository }: Account, platform: Remind
       await saveReminderPreferences(storage, userId, preferences);
       store.setState({ preferences });
       if (patch.isEnabled) await notifications.requestPermission();
-      await reconcile();
+      await reconcileReminders();
     });
   }
 
@@ -120,7 +120,7 @@ function createReminderService({ userId, repository }: Account, platform: Remind
 
   /** Resolves to `false` if reminders were turned off after this one was delivered. */
   async function snoozeRound(snooze: Snooze) {
-    const isReconciled = await runOperation(() => reconcile([snooze]));
+    const isReconciled = await runOperation(() => reconcileReminders([snooze]));
     return isReconciled && store.getState().preferences?.isEnabled === true;
   }
 

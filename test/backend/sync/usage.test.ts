@@ -1,4 +1,4 @@
-// Counts billed Firestore operations. docs/sync.md and docs/deploy.md quote these figures.
+// Counts billed Firestore operations. docs/deploy.md quotes these figures.
 
 import { writeServerRecords } from '../../../dev/sample/serverRecords';
 import type { EntityRecord } from '../../../src/domain/records/entities';

@@ -1,10 +1,10 @@
 import { logDoses } from '../../../../src/services/commands/doseCommands';
-import { loadRounds } from '../../../../src/services/commands/doseWrites';
 import {
   changeMedication,
   resumeMedication,
   stopMedication,
 } from '../../../../src/services/commands/medicationCommands';
+import { loadRounds } from '../../../../src/services/loadRounds';
 import { openMedicationDiary } from '../../../support/medicationDiary';
 import { buildMedicationDraft } from '../../../support/medicationDraft';
 
