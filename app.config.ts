@@ -42,6 +42,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  updates: { enabled: false },
 
   ios: {
     bundleIdentifier: APPLICATION_ID,

@@ -32,7 +32,7 @@ interface LaunchOptions {
   storage?: Record<string, string>;
 }
 
-export interface OpenOptions extends LaunchOptions {
+interface OpenOptions extends LaunchOptions {
   records?: (factory: RecordFactory) => EntityRecord[];
   profile?: Partial<Profile>;
   session?: Partial<SessionRecord>;
