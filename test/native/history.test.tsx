@@ -53,6 +53,14 @@ test('a past dose near another is saved after the duplicate question', async () 
   expect(await screen.findByText('Dose saved')).toBeOnTheScreen();
 });
 
+test('Undo removes an entry that a form added', async () => {
+  await openNewEntry('Off period');
+  await pressControl('Save');
+  await pressControl('Undo');
+  await screen.findByText('Undone');
+  expect(await screen.findByText('No records to show')).toBeOnTheScreen();
+});
+
 test('a failed save says so and keeps the typed note', async () => {
   const { platform } = await openNewEntry('Off period');
   fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'In the shop');

@@ -2,15 +2,17 @@ import type { ComponentProps } from 'react';
 import type { FieldPathByValue } from 'react-hook-form';
 
 import { useCommandContext } from '../../contexts/AccountContext';
-import { useToaster } from '../../contexts/ToastContext';
 import { TEXT_LIMITS } from '../../domain/records/limits';
+import { createSuccess } from '../../domain/refusal';
 import type { TimelineEntry } from '../../domain/timeline';
+import { useLogFeedback } from '../../hooks/useLogFeedback';
 import { deleteEvents } from '../../services/commands/eventCommands';
+import type { LogReceipt } from '../../services/commands/logReceipt';
 import { FormPage, type ClosingAction } from '../common/FormPage';
 import { FormTextField } from '../common/FormTextField';
 
 type InheritedProps<Values extends { note: string }> = Pick<
-  ComponentProps<typeof FormPage<Values, unknown>>,
+  ComponentProps<typeof FormPage<Values, LogReceipt | void>>,
   'form' | 'onSubmit' | 'getRefusalAction' | 'children'
 >;
 
@@ -21,7 +23,7 @@ interface EventFormPageProps<Values extends { note: string }> extends InheritedP
   entry?: TimelineEntry;
 }
 
-/** Adds what every event form shares: the title, the note field and Delete. */
+/** Adds what every event form shares: the title, the note field, Undo and Delete. */
 export function EventFormPage<Values extends { note: string }>({
   eventName,
   entry,
@@ -29,7 +31,7 @@ export function EventFormPage<Values extends { note: string }>({
   ...props
 }: EventFormPageProps<Values>) {
   const context = useCommandContext();
-  const toaster = useToaster();
+  const showResult = useLogFeedback();
   const noun = eventName.toLowerCase();
   const deleteAction: ClosingAction | undefined = entry && {
     label: 'Delete',
@@ -46,7 +48,9 @@ export function EventFormPage<Values extends { note: string }>({
       {...props}
       title={`${entry ? 'Edit' : 'Add'} ${noun}`}
       closingActions={deleteAction && [deleteAction]}
-      onSaved={() => toaster.showSuccess(`${eventName} saved`)}
+      onSaved={(receipt) =>
+        showResult(createSuccess({ ...receipt, message: `${eventName} saved` }))
+      }
     >
       {children}
       <FormTextField

@@ -21,6 +21,7 @@ import {
 } from './doseRecords';
 import { writeDoseLog, writeNewDoseLogs } from './doseWrites';
 import { EVENT_NOT_FOUND, findStoredEvent, mergeEdit } from './eventRecords';
+import type { SaveResult } from './logReceipt';
 
 interface LogOptions {
   /** Defaults to now, and goes back 24 hours at most. */
@@ -102,28 +103,30 @@ export const logRound = defineCommand(async (context, request: RoundRequest) => 
 });
 
 /** Adds or edits a log on any past day. */
-export const saveDoseLog = defineCommand(async (context, draft: DoseLogDraft) => {
-  const parsed = parseDraft(doseDraftSchema, draft);
-  if (!parsed.ok) return parsed;
-  const { amount, note } = parsed.value;
-  const { existing, medicationId, takenAt, status, allowDuplicate } = draft;
-  const medication = findMedication(context, medicationId);
+export const saveDoseLog = defineCommand(
+  async (context, draft: DoseLogDraft): Promise<SaveResult> => {
+    const parsed = parseDraft(doseDraftSchema, draft);
+    if (!parsed.ok) return parsed;
+    const { amount, note } = parsed.value;
+    const { existing, medicationId, takenAt, status, allowDuplicate } = draft;
+    const medication = findMedication(context, medicationId);
 
-  if (!existing) {
-    if (!medication) return createFailure(MEDICATION_NOT_FOUND);
-    const dose = { medication, amount, scheduledDose: null };
-    const log = createDoseLog(context, dose, { takenAt, status, note });
-    return writeDoseLog(context, log, { allowDuplicate });
-  }
+    if (!existing) {
+      if (!medication) return createFailure(MEDICATION_NOT_FOUND);
+      const dose = { medication, amount, scheduledDose: null };
+      const log = createDoseLog(context, dose, { takenAt, status, note });
+      return writeNewDoseLogs(context, [log], { allowDuplicate });
+    }
 
-  const stored = await findStoredEvent(context, 'doseLogs', existing);
-  if (!stored) return createFailure(EVENT_NOT_FOUND);
-  let edited = mergeEdit(stored, existing, { takenAt, amount, status, note });
-  if (medicationId !== existing.medicationId) {
-    if (!medication) return createFailure(MEDICATION_NOT_FOUND);
-    edited = { ...edited, ...copyMedicationFields(medication, edited.takenAt) };
-  }
-  const offsetMinutes = getEventZone(stored, context.clock).getOffsetMinutes(edited.takenAt);
-  const log = updateScheduleLink(stored, { ...edited, offsetMinutes });
-  return writeDoseLog(context, log, { stored, allowDuplicate });
-});
+    const stored = await findStoredEvent(context, 'doseLogs', existing);
+    if (!stored) return createFailure(EVENT_NOT_FOUND);
+    let edited = mergeEdit(stored, existing, { takenAt, amount, status, note });
+    if (medicationId !== existing.medicationId) {
+      if (!medication) return createFailure(MEDICATION_NOT_FOUND);
+      edited = { ...edited, ...copyMedicationFields(medication, edited.takenAt) };
+    }
+    const offsetMinutes = getEventZone(stored, context.clock).getOffsetMinutes(edited.takenAt);
+    const log = updateScheduleLink(stored, { ...edited, offsetMinutes });
+    return writeDoseLog(context, log, { stored, allowDuplicate });
+  },
+);

@@ -12,6 +12,9 @@ export interface LogReceipt {
   undo?: () => Promise<Result>;
 }
 
+/** The outcome of an event form. A new event has a receipt, and an edit has none. */
+export type SaveResult = Result<LogReceipt | void>;
+
 /** Saves new `events` from inside a command. The receipt's `undo` deletes them. */
 export async function saveNewEvents(
   context: CommandContext,

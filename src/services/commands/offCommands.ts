@@ -9,8 +9,8 @@ import { getEventZone } from '../../domain/time/eventTime';
 import { formatDuration } from '../../domain/time/format';
 import { defineCommand, type CommandContext } from './command';
 import { createEventFields, EVENT_NOT_FOUND, findStoredEvent, mergeEdit } from './eventRecords';
-import { saveNewEvents } from './logReceipt';
-import { applyOffPeriodChanges, findOffPeriodRefusal, writeOffPeriods } from './offPeriodWrites';
+import type { SaveResult } from './logReceipt';
+import { applyOffPeriodChanges, writeNewOffPeriod, writeOffPeriods } from './offPeriodWrites';
 
 interface OffPeriodDraft {
   /** The copy that the form opened with. Omitted for a new period. */
@@ -39,10 +39,8 @@ export const startOffPeriod = defineCommand(async (context) => {
     endAt: null,
     note: null,
   });
-  const refusal = await findOffPeriodRefusal(context, record);
-  if (refusal) return createFailure(refusal);
   const message = `Off period started at ${getClockTime(record.startAt, record.offsetMinutes)}`;
-  return saveNewEvents(context, [{ entity: 'offPeriods', record }], message);
+  return writeNewOffPeriod(context, record, message);
 });
 
 /**
@@ -76,17 +74,21 @@ export const moveOffStart = defineCommand(async (context, startAt: Instant) => {
   return applyOffPeriodChanges(context, [{ before, after }], message);
 });
 
-export const saveOffPeriod = defineCommand(async (context, draft: OffPeriodDraft) => {
-  const parsed = parseDraft(noteDraftSchema, draft);
-  if (!parsed.ok) return parsed;
-  const fields = { startAt: draft.startAt, endAt: draft.endAt, note: parsed.value.note };
-  if (!draft.existing) return writeOffPeriods(context, [createOffPeriod(context, fields)]);
+export const saveOffPeriod = defineCommand(
+  async (context, draft: OffPeriodDraft): Promise<SaveResult> => {
+    const parsed = parseDraft(noteDraftSchema, draft);
+    if (!parsed.ok) return parsed;
+    const fields = { startAt: draft.startAt, endAt: draft.endAt, note: parsed.value.note };
+    if (!draft.existing) {
+      return writeNewOffPeriod(context, createOffPeriod(context, fields), 'Off period saved');
+    }
 
-  const stored = await findStoredEvent(context, 'offPeriods', draft.existing);
-  if (!stored) return createFailure(EVENT_NOT_FOUND);
-  const edited = mergeEdit(stored, draft.existing, fields);
-  const zone = getEventZone(stored, context.clock);
-  const offsetMinutes = zone.getOffsetMinutes(edited.startAt);
-  const endOffsetMinutes = edited.endAt === null ? null : zone.getOffsetMinutes(edited.endAt);
-  return writeOffPeriods(context, [{ ...edited, offsetMinutes, endOffsetMinutes }]);
-});
+    const stored = await findStoredEvent(context, 'offPeriods', draft.existing);
+    if (!stored) return createFailure(EVENT_NOT_FOUND);
+    const edited = mergeEdit(stored, draft.existing, fields);
+    const zone = getEventZone(stored, context.clock);
+    const offsetMinutes = zone.getOffsetMinutes(edited.startAt);
+    const endOffsetMinutes = edited.endAt === null ? null : zone.getOffsetMinutes(edited.endAt);
+    return writeOffPeriods(context, [{ ...edited, offsetMinutes, endOffsetMinutes }]);
+  },
+);

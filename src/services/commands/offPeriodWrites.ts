@@ -4,7 +4,7 @@ import { createFailure, createSuccess, type Refusal, type Result } from '../../d
 import { getLocalDay } from '../../domain/time/calendar';
 import { defineCommand, type CommandContext } from './command';
 import { EVENT_NOT_FOUND, findStoredEvent, loadEventsAround, mergeEdit } from './eventRecords';
-import type { LogReceipt } from './logReceipt';
+import { saveNewEvents, type LogReceipt } from './logReceipt';
 
 interface OffPeriodChange {
   before: OffPeriod;
@@ -12,7 +12,7 @@ interface OffPeriodChange {
 }
 
 /** Checks `period` against the stored periods. */
-export async function findOffPeriodRefusal(
+async function findOffPeriodRefusal(
   context: CommandContext,
   period: OffPeriod,
 ): Promise<Refusal | null> {
@@ -23,6 +23,16 @@ export async function findOffPeriodRefusal(
   const { offPeriods } = await loadEventsAround(context, period.startAt, searchEnd);
   const storedPeriods = [...repository.store.getState().openOffPeriods, ...offPeriods];
   return checkOffPeriod({ period, storedPeriods, now, today: getLocalDay(now, clock) });
+}
+
+export async function writeNewOffPeriod(
+  context: CommandContext,
+  record: OffPeriod,
+  message: string,
+): Promise<Result<LogReceipt>> {
+  const refusal = await findOffPeriodRefusal(context, record);
+  if (refusal) return createFailure(refusal);
+  return saveNewEvents(context, [{ entity: 'offPeriods', record }], message);
 }
 
 /** Saves all of `periods`, or none if one of them is refused. */

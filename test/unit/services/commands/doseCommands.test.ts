@@ -161,6 +161,12 @@ describe('saveDoseLog', () => {
     expect((await readEvents()).doseLogs).toMatchObject([{ amount: 1.5, originMonth: '2026-02' }]);
   });
 
+  test('undo deletes a new log', async () => {
+    const { context, readEvents } = await openLoggingDiary(NOW, [levodopa]);
+    await (await saveDoseLog(context, draft)).value.undo();
+    expect((await readEvents()).doseLogs).toEqual([]);
+  });
+
   test('keeps the stored offset after travel', async () => {
     const { context, readEvents } = await openLoggingDiary(NOW, [levodopa, log]);
     const takenAt = Date.parse('2027-06-09T06:10+09:00');

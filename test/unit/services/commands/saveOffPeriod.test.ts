@@ -23,6 +23,13 @@ describe('a new period', () => {
     expect((await saveOffPeriod(context, createDraft(start, end))).refusal?.code).toBe(expected);
   });
 
+  test('is deleted by undo', async () => {
+    const { context, readEvents } = await openLoggingDiary(NOW);
+    const draft = createDraft('2027-06-10T14:00Z', '2027-06-10T14:30Z');
+    await (await saveOffPeriod(context, draft)).value.undo();
+    expect((await readEvents()).offPeriods).toEqual([]);
+  });
+
   test('is checked against an overnight period of the previous month', async () => {
     const { context } = await openLoggingDiary(NOW, [
       factory.buildOffPeriod('2026-10-31T23:00Z', '2026-11-01T02:00Z'),
