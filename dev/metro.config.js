@@ -1,5 +1,5 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../scripts/metroConfig');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.join(__dirname, '..')] };
+module.exports = { ...createMetroConfig(__dirname), watchFolders: [path.join(__dirname, '..')] };

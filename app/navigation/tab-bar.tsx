@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { AppText } from '../../src/components/common/AppText';
@@ -25,6 +26,36 @@ const TAB_LIST_PROPS = Platform.select<ViewProps>({
   default: { role: 'tablist' },
 });
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: keyof TabParams;
+  isSelected: boolean;
+  isNarrow: boolean;
+}
+
+const TabButton = memo(function TabButton({
+  name,
+  isSelected,
+  isNarrow,
+  navigation,
+}: TabButtonProps) {
+  const { palette } = useTheme();
+  const icon = TAB_ICONS[name];
+  const color = isSelected ? palette.gold : palette.muted;
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
+      <AppText color={color} style={isNarrow ? styles.narrowLabel : styles.label}>
+        {name}
+      </AppText>
+    </Tappable>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { palette } = useTheme();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
@@ -35,25 +66,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   };
   return (
     <View {...TAB_LIST_PROPS} style={[styles.bar, !isNarrow && styles.spaced, surface]}>
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const icon = TAB_ICONS[route.name as keyof TabParams];
-        const color = isSelected ? palette.gold : palette.muted;
-        return (
-          <Tappable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(route.name)}
-            style={styles.tab}
-          >
-            <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
-            <AppText color={color} style={isNarrow ? styles.narrowLabel : styles.label}>
-              {route.name}
-            </AppText>
-          </Tappable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <TabButton
+          key={key}
+          name={name as keyof TabParams}
+          isSelected={index === state.index}
+          isNarrow={isNarrow}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { SyncBadge } from '../../src/components/backup/SyncBadge';
@@ -6,7 +7,7 @@ import { IconButton } from '../../src/components/common/IconButton';
 import { ScreenHeader } from '../../src/components/common/ScreenHeader';
 import { useTheme } from '../../src/contexts/ThemeContext';
 
-export function TabHeader({ title }: { title: string }) {
+export const TabHeader = memo(function TabHeader({ title }: { title: string }) {
   const navigation = useNavigation();
   const { palette } = useTheme();
   const actions = (
@@ -24,4 +25,4 @@ export function TabHeader({ title }: { title: string }) {
       <ScreenHeader title={title} actions={actions} />
     </View>
   );
-}
+});

@@ -27,7 +27,7 @@ export function TabNavigator() {
       }}
     >
       <Tab.Screen name="Home" component={HomeScreen} options={{ title: 'Daytide' }} />
-      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} options={{ lazy: false }} />
       <Tab.Screen name="Health" component={HealthScreen} />
       <Tab.Screen name="Consultation" component={ConsultationScreen} />
       <Tab.Screen name="Contacts" component={ContactsScreen} />

@@ -1,5 +1,11 @@
+import { Deferred } from '../../src/components/common/Deferred';
 import { HistoryBrowser } from '../../src/components/history/HistoryBrowser';
 
+/** Mounted at launch and rendered in the background, so that it is ready before its tab is tapped. */
 export function HistoryScreen() {
-  return <HistoryBrowser />;
+  return (
+    <Deferred>
+      <HistoryBrowser />
+    </Deferred>
+  );
 }

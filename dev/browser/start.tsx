@@ -1,9 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
+import { Root } from '../../app/root';
 import { phoneControls } from './controls';
 import { createBrowserPlatform, REDIRECT_PATH } from './platform';
-import { Root } from '../../app/root';
 
 if (location.pathname === REDIRECT_PATH) {
   // This is the sign-in pop-up: it passes its address to the app's window, which closes it.

@@ -4,12 +4,29 @@ import { deviceStorage } from '../../src/adapters/device/storage';
 import type { KeyValueStore } from '../../src/types/storage';
 import { getDeviceState } from './deviceState';
 
+function isPartitionKey(key: string): boolean {
+  return key.includes('/records/');
+}
+
+/** Keeps the record partitions in IndexedDB, and the small values in AsyncStorage as usual. */
 const indexedDbStorage: KeyValueStore = {
-  getMany: async (keys) =>
-    (await indexedDb.getMany<string>([...keys])).map((value) => value ?? null),
-  setMany: (entries) => indexedDb.setMany(entries.map(([key, value]) => [key, value])),
-  removeMany: (keys) => indexedDb.delMany([...keys]),
-  listKeys: () => indexedDb.keys<string>(),
+  async getMany(keys) {
+    const values = await deviceStorage.getMany(keys);
+    if (!keys.some(isPartitionKey)) return values;
+    const partitions = await indexedDb.getMany<string>([...keys]);
+    return values.map((value, index) => partitions[index] ?? value);
+  },
+  async setMany(entries) {
+    for (const [key, value] of entries) {
+      await (isPartitionKey(key)
+        ? indexedDb.set(key, value)
+        : deviceStorage.setMany([[key, value]]));
+    }
+  },
+  async removeMany(keys) {
+    await Promise.all([deviceStorage.removeMany(keys), indexedDb.delMany([...keys])]);
+  },
+  listKeys: async () => [...(await deviceStorage.listKeys()), ...(await indexedDb.keys<string>())],
 };
 
 /** Totals since launch, which the benchmark reads. */

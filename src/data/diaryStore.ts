@@ -2,11 +2,11 @@ import { createStore } from 'zustand/vanilla';
 
 import {
   EMPTY_EVENTS,
-  getEventInstant,
+  getEventEpochDay,
   type DiaryEvent,
   type DiaryEvents,
 } from '../domain/records/events';
-import { getEpochDay, getMonthRange, toEpochDay, type MonthKey } from '../domain/time/calendar';
+import { getMonthRange, toEpochDay, type MonthKey } from '../domain/time/calendar';
 import type { DiaryState } from '../types/diary';
 import {
   isMonthPartition,
@@ -53,7 +53,7 @@ export function selectMonthEvents(
   const firstDay = toEpochDay(range.from);
   const lastDay = toEpochDay(range.to);
   function isVisible(event: DiaryEvent): boolean {
-    const day = getEpochDay(getEventInstant(event), event.offsetMinutes);
+    const day = getEventEpochDay(event);
     return !event.deleted && day >= firstDay && day <= lastDay;
   }
   return {

@@ -6,7 +6,7 @@ import {
   readSegment,
   SEGMENT_KEY_PREFIX,
   segmentSummarySchema,
-  summariseSegment,
+  summarizeSegment,
 } from './outboxSegment';
 import { isStoredRecord, type StoredRecord } from './partition';
 import { PULL_STATE_KEY } from './pullState';
@@ -44,7 +44,7 @@ async function rebuildState(values: ValueStore, damagedText: string): Promise<Jo
   const state: JournalState = { ...EMPTY_STATE, segments: [] };
   for (const index of indexes.sort((first, second) => first - second)) {
     const segment = await readSegment(values, index);
-    state.segments.push(summariseSegment(index, segment.status === 'intact' ? segment.data : []));
+    state.segments.push(summarizeSegment(index, segment.status === 'intact' ? segment.data : []));
   }
   await values.quarantine(JOURNAL_KEY, damagedText);
   await values.remove(PULL_STATE_KEY);

@@ -5,7 +5,7 @@ import {
   getItemChange,
   readSegment,
   SEGMENT_KEY_PREFIX,
-  summariseSegment,
+  summarizeSegment,
   type OutboxItem,
   type SegmentSummary,
 } from './outboxSegment';
@@ -42,7 +42,7 @@ export function createOutbox(values: ValueStore, journal: Journal) {
   async function writeItems(index: number, items: readonly OutboxItem[]): Promise<SegmentSummary> {
     await values.write(SEGMENT_KEY_PREFIX + index, items);
     cacheRecordKeys(index, items);
-    return summariseSegment(index, items);
+    return summarizeSegment(index, items);
   }
 
   async function replaceItems(index: number, items: readonly OutboxItem[]): Promise<void> {

@@ -49,7 +49,7 @@ export function getItemChange({ entity, payload }: OutboxItem): EntityRecord {
   return { entity, record: payload } as EntityRecord;
 }
 
-export function summariseSegment(index: number, items: readonly OutboxItem[]): SegmentSummary {
+export function summarizeSegment(index: number, items: readonly OutboxItem[]): SegmentSummary {
   const countByEntity: Partial<Record<EntityName, number>> = {};
   for (const { entity } of items) countByEntity[entity] = (countByEntity[entity] ?? 0) + 1;
   const updateTimes = items.map((item) => item.payload.updatedAt);

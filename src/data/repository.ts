@@ -1,5 +1,6 @@
+import { listRecentMonths } from '../domain/doses/lastLogged';
 import type { EntityRecord } from '../domain/records/entities';
-import { addMonths, getLocalDay, toMonthKey } from '../domain/time/calendar';
+import { getLocalDay } from '../domain/time/calendar';
 import type { Clock } from '../types/clock';
 import type { DiaryRepository } from '../types/diary';
 import { planSave, validateRecord } from './changePlanner';
@@ -41,8 +42,7 @@ export async function openRepository(
     );
   }
 
-  const currentMonth = toMonthKey(getLocalDay(clock.now(), clock));
-  const recentMonths = [addMonths(currentMonth, -1), currentMonth];
+  const recentMonths = listRecentMonths(getLocalDay(clock.now(), clock));
   await loadPartitions([...REFERENCE_ENTITIES, OPEN_OFF_PERIODS]);
   // The emergency card must open without them. A screen that needs a month reads it again.
   await loadPartitions(recentMonths).catch(() => undefined);

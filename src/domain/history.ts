@@ -1,6 +1,7 @@
 import { listEffectiveNoOffDays, listOffSegments, sumOffMinutesByDay } from './off/offTime';
 import { collectOverlappingIds } from './off/overlap';
 import { EMPTY_EVENTS, type DiaryEvents } from './records/events';
+import { sliceEvents } from './records/sliceEvents';
 import { toDayKey, toEpochDay, type DayKey, type DayRange } from './time/calendar';
 import { getEntryEpochDay, listTimelineEntries, type TimelineEntry } from './timeline';
 
@@ -30,7 +31,7 @@ export function listHistoryRows(
 
   const rows: HistoryRow[] = [];
   let previousDay: number | null = null;
-  for (const entry of listTimelineEntries(filtered)) {
+  for (const entry of listTimelineEntries(sliceEvents(filtered, range))) {
     const epochDay = getEntryEpochDay(entry);
     if (epochDay < firstDay || epochDay > lastDay) continue;
     if (epochDay !== previousDay) {

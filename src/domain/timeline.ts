@@ -1,6 +1,7 @@
 import { formatDoseAmount, formatMedicationName, formatSymptomName } from './labels';
 import type { EntityRecord } from './records/entities';
 import {
+  getEventEpochDay,
   getEventInstant,
   type DiaryEvents,
   type EventEntity,
@@ -20,7 +21,7 @@ interface EntryText {
 }
 
 export function getEntryEpochDay({ record }: TimelineEntry): number {
-  return getEpochDay(getEventInstant(record), record.offsetMinutes);
+  return getEventEpochDay(record);
 }
 
 /** Merges the events into one list: latest local day first, and latest first within a day. */
@@ -31,11 +32,11 @@ export function listTimelineEntries(events: DiaryEvents): TimelineEntry[] {
     ...events.symptoms.map((record) => ({ entity: 'symptoms' as const, record })),
     ...events.noOffDays.map((record) => ({ entity: 'noOffDays' as const, record })),
   ];
-  return entries.sort(
-    (first, second) =>
-      getEntryEpochDay(second) - getEntryEpochDay(first) ||
-      getEventInstant(second.record) - getEventInstant(first.record),
-  );
+  return entries
+    .map((entry) => ({ entry, day: getEntryEpochDay(entry), at: getEventInstant(entry.record) }))
+    .sort((first, second) => first.day - second.day || first.at - second.at)
+    .map(({ entry }) => entry)
+    .reverse();
 }
 
 function describeOffEnd({ startAt, offsetMinutes, endAt, endOffsetMinutes }: OffPeriod): string {

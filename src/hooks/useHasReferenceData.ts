@@ -1,6 +1,7 @@
+import { hasReferenceData } from '../services/completeness';
 import { useSyncState } from './useSyncState';
 
 /** False while a new device still waits for the profile, card, medications and contacts. */
 export function useHasReferenceData(): boolean {
-  return useSyncState((state) => state.restore?.hasReferenceData ?? true);
+  return useSyncState(hasReferenceData);
 }

@@ -6,8 +6,8 @@ import { joinMonthEvents } from '../domain/records/joinMonthEvents';
 import { addDays, listMonths, toMonthKey, type DayKey } from '../domain/time/calendar';
 import { useDiary } from './useDiary';
 import { useEvents } from './useEvents';
-import { useStoredMonths } from './useStoredMonths';
 import { useFocusedValue } from './useFocusedValue';
+import { useStoredMonths } from './useStoredMonths';
 
 /** Lists the diary backwards from `lastDay`, adding one stored month per `loadEarlier` call. */
 export function useHistory(lastDay: DayKey, filter: HistoryFilter) {

@@ -1,5 +1,5 @@
+import { createTestAccount } from '../../dev/driver/appDriver';
 import { readServerRecords } from '../../dev/sample/serverRecords';
-import { createTestAccount } from './support/appDriver';
 import { buildLongDiary, createOfflineStorage, interruptRestore } from './support/backup';
 import { expect, test } from './support/fixtures';
 

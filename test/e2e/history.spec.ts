@@ -1,6 +1,6 @@
+import { readServerRecords } from '../../dev/sample/serverRecords';
 import { expect, test } from './support/fixtures';
 import { createSampleRecords } from './support/sampleRecords';
-import { readServerRecords } from '../../dev/sample/serverRecords';
 
 function buildMorningOffPeriod(factory) {
   return [

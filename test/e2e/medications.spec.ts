@@ -1,5 +1,5 @@
+import type { AppDriver } from '../../dev/driver/appDriver';
 import { readServerRecords } from '../../dev/sample/serverRecords';
-import type { AppDriver } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 
 async function openMedications(app: AppDriver) {

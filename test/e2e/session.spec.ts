@@ -1,5 +1,5 @@
+import { createTestAccount } from '../../dev/driver/appDriver';
 import { readServerRecords } from '../../dev/sample/serverRecords';
-import { createTestAccount } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 import { completeSignIn, createAccountInApp, openHostedPage } from './support/hostedSignIn';
 import { answerUnlockPrompt, expireSignIn } from './support/sessionActions';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
+import type { AppDriver } from '../../dev/driver/appDriver';
 import { readServerRecords } from '../../dev/sample/serverRecords';
 import { buildFourMedications } from '../support/fourMedications';
-import type { AppDriver } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 import { createTouchScreen, getControlCenter } from './support/touchScreen';
 

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
-import { getEventInstant } from '../../domain/records/events';
-import { getMonthKey } from '../../domain/time/calendar';
+import { getEventReference } from '../../domain/time/eventTime';
 import { describeEntry, type TimelineEntry } from '../../domain/timeline';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -37,8 +36,7 @@ function EventRowContent({ entry, isOverlapping }: EventRowProps) {
   };
 
   function openEntry() {
-    const month = getMonthKey(getEventInstant(record), record.offsetMinutes);
-    navigation.navigate(ENTRY_KINDS[entity].route, { event: { id: record.id, month } });
+    navigation.navigate(ENTRY_KINDS[entity].route, { event: getEventReference(record) });
   }
 
   return (

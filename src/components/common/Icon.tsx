@@ -1,8 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 
-import { PillIcon } from './PillIcon';
 import { useTheme } from '../../contexts/ThemeContext';
+import { PillIcon } from './PillIcon';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'] | 'pill';
 
@@ -13,8 +13,8 @@ interface IconProps {
 }
 
 /** Decorative: the text or label beside an icon carries its meaning. */
-export function Icon({ name, size = 26, color }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 26, color }: IconProps) {
   const { palette } = useTheme();
   if (name === 'pill') return <PillIcon size={size} color={color ?? palette.text} />;
   return <Ionicons aria-hidden name={name} size={size} color={color ?? palette.text} />;
-}
+});

@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useToaster } from '../../contexts/ToastContext';
-import { ActionButton } from './ActionButton';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
+import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -18,9 +18,10 @@ export function ToastBar({ bottomInset }: { bottomInset: number }) {
   if (!message || !isFocused) return null;
   const { text, action } = message;
 
-  function runAction() {
-    toaster.dismiss();
-    return action?.onPress();
+  async function runAction() {
+    await action?.onPress();
+    // The action may have replaced this message with its own result.
+    if (toaster.store.getState().message === message) toaster.dismiss();
   }
 
   return (

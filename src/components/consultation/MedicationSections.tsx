@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { formatMedicationName } from '../../domain/labels';
+import { bindNumbersToUnits, formatMedicationName } from '../../domain/labels';
 import { formatRegimenLines } from '../../domain/medications/regimen';
 import { describeChangesByDay } from '../../domain/summary/descriptions';
 import { SECTION_TITLES, SUMMARY_TEXT } from '../../domain/summary/wording';
@@ -45,7 +45,7 @@ export function ChangesSection({ summary, isDoctorView }: InteractiveSectionProp
               <AppText variant="label" tone="gold">
                 {formatDay(day)}
               </AppText>
-              <AppText>{text}</AppText>
+              <AppText>{bindNumbersToUnits(text)}</AppText>
             </View>
           ))
         }

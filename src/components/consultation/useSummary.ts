@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { usePlatform } from '../../contexts/PlatformContext';
@@ -8,25 +7,16 @@ import { listSummaryMonths } from '../../domain/summary/summaryMonths';
 import { MINUTE_MS, type DayRange } from '../../domain/time/calendar';
 import { useDiary } from '../../hooks/useDiary';
 import { useEvents, type EventsQuery } from '../../hooks/useEvents';
+import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useNow } from '../../hooks/useNow';
 import { useSyncState } from '../../hooks/useSyncState';
-import { hasIncompleteMonth } from '../../services/report/completeness';
+import { hasIncompleteMonth } from '../../services/completeness';
 
 /** Adherence changes as match windows close, even when no record does. */
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 
 type SummaryQuery =
   { status: 'ready'; summary: Summary } | Exclude<EventsQuery, { status: 'ready' }>;
-
-/** Returns `value` while the screen is focused, and its last focused value otherwise. */
-function useFocusedValue<Value>(value: Value): Value {
-  const isFocused = useIsFocused();
-  const lastFocusedValue = useRef(value);
-  useEffect(() => {
-    if (isFocused) lastFocusedValue.current = value;
-  });
-  return isFocused ? value : lastFocusedValue.current;
-}
 
 /** Recomputes only while the screen is focused, so that it never delays logging on Home. */
 export function useSummary({ from, to }: DayRange): SummaryQuery {

@@ -14,7 +14,7 @@ import type { Medication } from '../../domain/records/medication';
 import { useEvents, type EventsQuery } from '../../hooks/useEvents';
 import { useToday } from '../../hooks/useNow';
 import { useSyncState } from '../../hooks/useSyncState';
-import { hasIncompleteMonth } from '../../services/report/completeness';
+import { hasIncompleteMonth } from '../../services/completeness';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { LastDoseEntry } from './LastDoseEntry';

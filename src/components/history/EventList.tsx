@@ -7,6 +7,7 @@ import { addDays, type DayKey } from '../../domain/time/calendar';
 import { useHistory } from '../../hooks/useHistory';
 import { useToday } from '../../hooks/useNow';
 import { useSyncState } from '../../hooks/useSyncState';
+import { isDiaryComplete } from '../../services/completeness';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { EventRow } from '../common/EventRow';
@@ -17,7 +18,7 @@ import { useSlideTolerance } from '../common/useSlideTolerance';
 import { DayHeading } from './DayHeading';
 
 /** Enough rows to fill one screen. */
-const BATCH_ROW_COUNT = 8;
+const BATCH_ROW_COUNT = 7;
 /** After westward travel, the latest records can be dated up to two days ahead. */
 const MAX_DAYS_AHEAD = 2;
 
@@ -34,9 +35,7 @@ interface EventListProps {
 export function EventList({ lastDay, filter, renderHeader, emptyState }: EventListProps) {
   const today = useToday();
   const slideTolerance = useSlideTolerance();
-  const isRestoring = useSyncState(
-    (state) => state.restore !== null || state.damagedMonths.length > 0,
-  );
+  const isRestoring = !useSyncState(isDiaryComplete);
   const { rows, pendingQuery, loadEarlier } = useHistory(
     lastDay ?? addDays(today, MAX_DAYS_AHEAD),
     filter,

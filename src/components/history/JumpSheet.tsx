@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import type { DayKey } from '../../domain/time/calendar';
+import { toMonthKey, type DayKey } from '../../domain/time/calendar';
+import { useEvents } from '../../hooks/useEvents';
 import { useToday } from '../../hooks/useNow';
 import { ActionButton } from '../common/ActionButton';
 import { DateField } from '../common/DateField';
@@ -17,6 +18,8 @@ export function JumpSheet({ initialDay, onChoose, onClose }: JumpSheetProps) {
   const today = useToday();
   const [day, setDay] = useState(initialDay ?? today);
   const isFuture = day > today;
+  // Loads the month while the finger moves to the button.
+  useEvents([toMonthKey(day)]);
 
   function chooseDay() {
     onChoose(day === today ? undefined : day);

@@ -1,4 +1,4 @@
-import { formatDoseAmount, formatMedicationName } from '../../domain/labels';
+import { formatLoggedDose } from '../../domain/labels';
 import type { DoseLog } from '../../domain/records/events';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
@@ -29,12 +29,7 @@ export function DoseQuestionBody({
   const log = doseLogs.find(({ id }) => id === refusal.conflict?.id);
   return (
     <>
-      {log && (
-        <AppText>
-          {formatMedicationName(log.medicationName, log.medicationStrength)},{' '}
-          {formatDoseAmount(log.amount, log.medicationForm)}
-        </AppText>
-      )}
+      {log && <AppText>{formatLoggedDose(log)}</AppText>}
       <ActionButton variant="primary" label="No, don’t log it" onPress={onCancel} />
       <ActionButton label="Log again" onPress={onRetry} />
     </>

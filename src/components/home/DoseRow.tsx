@@ -13,7 +13,7 @@ import { listDayDoses, type PlannedDose } from '../../domain/doses/planDose';
 import { formatDoseAmount, formatMedicationName } from '../../domain/labels';
 import type { Medication } from '../../domain/records/medication';
 import { useSyncState } from '../../hooks/useSyncState';
-import { hasIncompleteMonth } from '../../services/report/completeness';
+import { hasIncompleteMonth } from '../../services/completeness';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';

@@ -5,7 +5,7 @@ import { SPACE } from '../../constants/layout';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { Refusal } from '../../domain/refusal';
-import { getClockTime, type Instant } from '../../domain/time/calendar';
+import { getLocalTime, type Instant } from '../../domain/time/calendar';
 import { ActionButton } from '../common/ActionButton';
 import { DateTimeField } from '../common/DateTimeField';
 
@@ -58,7 +58,7 @@ export function TimeChooser({
       <DateTimeField label="Exact time" value={value} error={error} onChange={changeValue} />
       <ActionButton
         variant="primary"
-        label={`${confirmPrefix} ${getClockTime(value, clock.getOffsetMinutes(value))}`}
+        label={`${confirmPrefix} ${getLocalTime(value, clock)}`}
         onPress={() => chooseTime(value)}
       />
     </>

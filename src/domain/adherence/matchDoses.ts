@@ -1,6 +1,7 @@
 import { listPeriodMedications, selectDoseLogs } from '../medications/periodMedications';
 import type { DiaryEvents, DoseLog } from '../records/events';
 import type { Medication } from '../records/medication';
+import { sliceEvents } from '../records/sliceEvents';
 import { addDays, type DayRange, type Instant, type TimeZone } from '../time/calendar';
 import { matchLogsByTime } from './assignLogs';
 import { settleOccurrences } from './movedDoses';
@@ -60,8 +61,9 @@ function isUnmatchedBeforeEntry({ medication, at, takenLog }: ScheduledDose): bo
 export function matchDoses({ medications, events, range, now, zone }: MatchInput): DoseMatches {
   const matchingRange = getMatchingRange(range);
   const days = listCalendarDays(matchingRange);
-  const logs = selectDoseLogs(events.doseLogs, matchingRange);
-  const resolveTime = createScheduleResolver(events, now, zone);
+  const nearbyEvents = sliceEvents(events, matchingRange);
+  const logs = selectDoseLogs(nearbyEvents.doseLogs, matchingRange);
+  const resolveTime = createScheduleResolver(nearbyEvents, now, zone);
 
   const doses = listPeriodMedications(medications, logs, range).flatMap((medication) => {
     const medicationLogs = logs.filter((log) => log.medicationId === medication.id);

@@ -1,7 +1,7 @@
 import { matchDoses, type MatchInput } from '../adherence/matchDoses';
 import { listPeriodMedications, selectDoseLogs } from '../medications/periodMedications';
 import type { Medication } from '../records/medication';
-import { toEpochMinute } from '../time/calendar';
+import { getDistanceMinutes } from '../time/calendar';
 
 export const NARROW_WINDOW_MINUTES = 30;
 
@@ -45,7 +45,7 @@ export function computeAdherence(input: MatchInput): Adherence {
     if (isCounted) incrementCount(medication.id, 'scheduledCount');
     if (!takenLog) continue;
     incrementCount(medication.id, 'matchedCount');
-    const distance = Math.abs(toEpochMinute(takenLog.takenAt) - toEpochMinute(at));
+    const distance = getDistanceMinutes(takenLog.takenAt, at);
     if (distance <= NARROW_WINDOW_MINUTES) incrementCount(medication.id, 'narrowMatchedCount');
   }
   for (const log of unscheduledLogs) incrementCount(log.medicationId, 'unscheduledCount');

@@ -1,5 +1,5 @@
 import { collectOffDays } from '../off/offTime';
-import { getEventInstant, type DiaryEvent, type DiaryEvents } from '../records/events';
+import { getEventEpochDay, type DiaryEvents } from '../records/events';
 import {
   countDays,
   getEpochDay,
@@ -35,13 +35,9 @@ export interface SummaryDay {
   markMinutes: Record<DayMarkKind, number[]>;
 }
 
-function getEventDay(event: DiaryEvent): number {
-  return getEpochDay(getEventInstant(event), event.offsetMinutes);
-}
-
 function createDays(events: DiaryEvents, offTime: OffTimeIndex, range: DayRange): SummaryDay[] {
   const offDays = collectOffDays(events.offPeriods, offTime.segments);
-  const noOffDays = new Set(events.noOffDays.map(getEventDay));
+  const noOffDays = new Set(events.noOffDays.map(getEventEpochDay));
   const firstDay = toEpochDay(range.from);
 
   function getStatus(epochDay: number): DayStatus {
@@ -83,7 +79,7 @@ export function listSummaryDays(
     const startMinute = getMinuteOfDay(period.startAt, period.offsetMinutes);
     const elapsedMinutes = Math.max(0, toEpochMinute(now) - toEpochMinute(period.startAt));
     const endMinute = Math.min(MINUTES_PER_DAY, startMinute + elapsedMinutes);
-    dayByEpochDay.get(getEventDay(period))?.ongoingSpans.push({ startMinute, endMinute });
+    dayByEpochDay.get(getEventEpochDay(period))?.ongoingSpans.push({ startMinute, endMinute });
   }
   for (const { status, takenAt, offsetMinutes } of events.doseLogs) {
     addMark(status === 'taken' ? 'dose' : 'skippedDose', takenAt, offsetMinutes);

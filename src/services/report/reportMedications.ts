@@ -1,4 +1,4 @@
-import { formatAmount, MEDICATION_FORM_LABELS } from '../../domain/labels';
+import { bindNumbersToUnits, formatAmount, MEDICATION_FORM_LABELS } from '../../domain/labels';
 import { formatRegimen, listRegimenDoses } from '../../domain/medications/regimen';
 import type { Medication } from '../../domain/records/medication';
 import { ZERO_DOSE_COUNTS, type DoseCounts } from '../../domain/summary/adherence';
@@ -61,7 +61,8 @@ function renderRow(row: MedicationRow, times: readonly ClockTime[]): SafeHtml {
   const formLabel = form !== 'other' && MEDICATION_FORM_LABELS[form].toLowerCase();
   return html`<tr>
     <th scope="row">
-      <b><bdi>${name}</bdi></b> <bdi>${strength}</bdi> ${formLabel}
+      <b><bdi>${bindNumbersToUnits(name)}</bdi></b>
+      <bdi>${strength && bindNumbersToUnits(strength)}</bdi> ${formLabel}
     </th>
     ${renderScheduleCells(row, times)}
     ${formatDoseCounts(row.counts).map((cell) => html`<td>${cell}</td>`)}
@@ -93,7 +94,7 @@ function renderRegimenTable(summary: Summary, rows: readonly MedicationRow[]): S
 
 function renderChanges(summary: Summary): SafeHtml {
   const changes = describeChangesByDay(summary).map(
-    ({ day, text }) => html`<b>${formatDay(day)}</b> ${text} `,
+    ({ day, text }) => html`<b>${formatDay(day)}</b> ${bindNumbersToUnits(text)} `,
   );
   return html`<div class="changes">
     <h3>${SECTION_TITLES.changes}:</h3>

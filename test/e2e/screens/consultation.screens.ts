@@ -1,6 +1,6 @@
+import { DEFAULT_NOW } from '../../../dev/driver/appDriver';
 import { createManualClock } from '../../../dev/memory/manualClock';
 import { buildLongNameDiary } from '../../support/reportDiaries';
-import { DEFAULT_NOW } from '../support/appDriver';
 import { expect } from '../support/fixtures';
 import { createSampleRecords } from '../support/sampleRecords';
 import { defineScreenTour } from '../support/screens';

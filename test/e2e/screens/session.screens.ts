@@ -1,4 +1,4 @@
-import { createTestAccount } from '../support/appDriver';
+import { createTestAccount } from '../../../dev/driver/appDriver';
 import { completeSignIn, openHostedPage } from '../support/hostedSignIn';
 import { defineScreenTour } from '../support/screens';
 import {

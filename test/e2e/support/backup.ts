@@ -1,10 +1,10 @@
+import { DEFAULT_NOW, type AppDriver } from '../../../dev/driver/appDriver';
 import { createManualClock } from '../../../dev/memory/manualClock';
 import { openHeadlessAccount } from '../../../dev/memory/memoryDiary';
 import { createMemoryServer } from '../../../dev/memory/memoryServer';
 import { createMemoryStorage } from '../../../dev/memory/memoryStorage';
 import { createRecordFactory, type RecordFactory } from '../../../dev/sample/recordFactory';
 import { HOUR_MS } from '../../../src/domain/time/calendar';
-import { DEFAULT_NOW, type AppDriver } from './appDriver';
 
 function buildPastSymptoms(factory: RecordFactory, count: number, intervalMs: number) {
   return Array.from({ length: count }, (_, index) => {

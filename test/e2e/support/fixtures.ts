@@ -1,7 +1,7 @@
 import { test as baseTest, expect, type BrowserContext } from '@playwright/test';
 
 import { LOOPBACK_HOST } from '../../../dev/backend/addresses';
-import { createAppDriver, type AppDriver } from './appDriver';
+import { createAppDriver, type AppDriver } from '../../../dev/driver/appDriver';
 
 // The browser logs each failed request itself, and React Native Web warns of its own deprecations.
 const BROWSER_MESSAGES = /^Failed to load resource|props\.pointerEvents is deprecated/;

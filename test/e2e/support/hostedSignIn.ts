@@ -4,9 +4,9 @@ import type { Page } from '@playwright/test';
 
 import { adminFirestore } from '../../../dev/backend/admin';
 import { readSignInCode } from '../../../dev/backend/inbox';
+import type { AppDriver } from '../../../dev/driver/appDriver';
 import { SAMPLE_NAME } from '../../../dev/sample/samplePatient';
 import { findAccountByEmail } from '../../../functions/src/accounts/findAccount';
-import type { AppDriver } from './appDriver';
 
 /** Taps the app's button named `buttonName`, and returns the hosted page that it opens. */
 export async function openHostedPage(app: AppDriver, buttonName: string): Promise<Page> {

@@ -1,4 +1,4 @@
-import type { AppDriver } from './appDriver';
+import type { AppDriver } from '../../../dev/driver/appDriver';
 
 /** Goes from Home to the reminder offer that follows saving Levodopa at 08:00. */
 export async function addFirstMedication(app: AppDriver) {

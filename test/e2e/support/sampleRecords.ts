@@ -1,7 +1,7 @@
+import { DEFAULT_NOW } from '../../../dev/driver/appDriver';
 import { createManualClock } from '../../../dev/memory/manualClock';
 import { generateDiary } from '../../../dev/sample/generateDiary';
 import type { RecordFactory } from '../../../dev/sample/recordFactory';
-import { DEFAULT_NOW } from './appDriver';
 
 /** Returns a `records` option with the sample patient's last `dayCount` days. */
 export function createSampleRecords(dayCount: number, now = DEFAULT_NOW) {

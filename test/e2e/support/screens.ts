@@ -1,9 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import type { AppDriver } from '../../../dev/driver/appDriver';
 import { MIN_TARGET_SIZE } from '../../../src/constants/layout';
 import { APPEARANCE_KEY } from '../../../src/services/session/sessionStorage';
-import type { AppDriver } from './appDriver';
 import { expect, test } from './fixtures';
 import { findLayoutFaults, measureHiddenHeight } from './layoutFaults';
 

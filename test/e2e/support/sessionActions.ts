@@ -1,6 +1,6 @@
 import { adminAuth, adminFirestore } from '../../../dev/backend/admin';
+import type { AppDriver } from '../../../dev/driver/appDriver';
 import { eraseAccount } from '../../../functions/src/accounts/eraseAccount';
-import type { AppDriver } from './appDriver';
 
 export function answerUnlockPrompt(
   app: AppDriver,

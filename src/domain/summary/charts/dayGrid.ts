@@ -3,8 +3,8 @@ import { formatDay, formatHoursMinutes } from '../../time/format';
 import type { DayMarkKind, MinuteSpan, SummaryDay } from '../days';
 import { NO_VALUE, SUMMARY_TEXT } from '../wording';
 import type { Drawing, Label, Shape } from './drawing';
-import { drawBox, drawSymbol } from './shapes';
-import { drawHourLines, getMinuteX, listHourLabels, type TimeAxisLayout } from './timeAxis';
+import { drawBox, drawLine, drawSymbol } from './shapes';
+import { getMinuteX, listHourLabels, listHourLineXs, type TimeAxisLayout } from './timeAxis';
 
 /** Keeps an off period of a few minutes visible. */
 const MIN_BAND_WIDTH = 1.5;
@@ -21,7 +21,12 @@ interface DayGridLayout extends TimeAxisLayout {
 }
 
 /** From top to bottom: symptoms and skipped doses, off bands, taken doses. */
-function drawTrack(day: SummaryDay, top: number, layout: DayGridLayout): Shape[] {
+function drawTrack(
+  day: SummaryDay,
+  top: number,
+  layout: DayGridLayout,
+  hourLineXs: readonly number[],
+): Shape[] {
   const { plotLeft, plotRight, trackHeight, symbolRadius } = layout;
   const track = { x: plotLeft, y: top, width: plotRight - plotLeft, height: trackHeight };
   if (day.status === 'not-recorded') return [drawBox('notRecorded', track)];
@@ -44,7 +49,7 @@ function drawTrack(day: SummaryDay, top: number, layout: DayGridLayout): Shape[]
 
   return [
     drawBox('track', track),
-    ...drawHourLines(layout, top, top + trackHeight),
+    ...hourLineXs.map((x) => drawLine('gridLine', [x, top], [x, top + trackHeight])),
     ...day.offSpans.map((span) => drawBand('off', span)),
     ...day.ongoingSpans.map((span) => drawBand('ongoing', span)),
     ...drawMarks('dose', top + trackHeight - laneHeight / 2),
@@ -70,6 +75,7 @@ export function drawDayGrid(
   const lineHeight = fontSize * 1.4;
   const rowHeight = (hasLabelsAbove ? lineHeight : 0) + trackHeight + layout.rowGap;
   const changeX = hasLabelsAbove ? width - fontSize * 3.6 : plotLeft - symbolRadius * 1.7;
+  const hourLineXs = listHourLineXs(layout);
   const shapes: Shape[] = [];
   const labels: Label[] = listHourLabels(layout, lineHeight / 2);
   if (!hasLabelsAbove) labels.push({ text: 'Off', x: width, y: lineHeight / 2, anchor: 'end' });
@@ -80,7 +86,7 @@ export function drawDayGrid(
     const trackMiddle = trackTop + trackHeight / 2;
     const y = hasLabelsAbove ? rowTop + lineHeight / 2 : trackMiddle;
 
-    shapes.push(...drawTrack(day, trackTop, layout));
+    shapes.push(...drawTrack(day, trackTop, layout, hourLineXs));
     if (changeDays.has(day.day))
       shapes.push(drawSymbol('change', [changeX, y], symbolRadius * 1.2));
     labels.push(

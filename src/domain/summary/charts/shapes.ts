@@ -12,8 +12,12 @@ type Point = readonly [x: number, y: number];
 
 export type SymbolName = DayMarkKind | 'change' | 'noOff';
 
-function formatPoint([x, y]: Point): string {
-  return `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
+function roundLength(length: number): number {
+  return Math.round(length * 100) / 100;
+}
+
+function formatPoint(point: Point): string {
+  return `${roundLength(point[0])} ${roundLength(point[1])}`;
 }
 
 function formatPolyline(points: readonly Point[]): string {
@@ -21,7 +25,7 @@ function formatPolyline(points: readonly Point[]): string {
 }
 
 export function drawLine(layer: LayerName, start: Point, end: Point): Shape {
-  return { layer, path: formatPolyline([start, end]) };
+  return { layer, path: `M${formatPoint(start)}L${formatPoint(end)}` };
 }
 
 export function drawBox(layer: LayerName, { x, y, width, height }: Box): Shape {
@@ -49,9 +53,9 @@ export function drawSymbol(layer: SymbolName, [x, y]: Point, radius: number): Sh
     const scalePoint = ([unitX, unitY]: Point): Point => [x + unitX * radius, y + unitY * radius];
     return { layer, path: polylines.map((line) => formatPolyline(line.map(scalePoint))).join('') };
   }
-  const circleRadius = radius * CIRCLE_SCALE;
-  const arc = `a${formatPoint([circleRadius, circleRadius])} 0 0 0 `;
-  const diameter = formatPoint([2 * circleRadius, 0]);
+  const circleRadius = roundLength(radius * CIRCLE_SCALE);
+  const arc = `a${circleRadius} ${circleRadius} 0 0 0 `;
+  const diameter = `${2 * circleRadius} 0`;
   const start = formatPoint([x - circleRadius, y]);
   return { layer, path: `M${start}${arc}${diameter}${arc}-${diameter}Z` };
 }

@@ -1,8 +1,7 @@
 // The 24-hour axis that the day grid and the typical day share, so that they align.
 
 import { MINUTES_PER_DAY } from '../../time/calendar';
-import type { Label, Shape } from './drawing';
-import { drawLine } from './shapes';
+import type { Label } from './drawing';
 
 const HOUR_STEPS = [1, 2, 3, 6];
 const MIN_LABEL_SPACING_EM = 1.9;
@@ -37,9 +36,9 @@ export function listHourLabels(layout: TimeAxisLayout, y: number): Label[] {
   }));
 }
 
-export function drawHourLines(layout: TimeAxisLayout, top: number, bottom: number): Shape[] {
+/** Lists the x coordinate of each labelled hour inside the plot. */
+export function listHourLineXs(layout: TimeAxisLayout): number[] {
   return listTickHours(layout)
     .slice(1, -1)
-    .map((hour) => getMinuteX(layout, hour * 60))
-    .map((x) => drawLine('gridLine', [x, top], [x, bottom]));
+    .map((hour) => getMinuteX(layout, hour * 60));
 }

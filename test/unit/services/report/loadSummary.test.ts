@@ -1,6 +1,6 @@
 import { createMemoryDiary } from '../../../../dev/memory/memoryDiary';
 import { listSummaryMonths } from '../../../../src/domain/summary/summaryMonths';
-import { hasIncompleteMonth } from '../../../../src/services/report/completeness';
+import { hasIncompleteMonth } from '../../../../src/services/completeness';
 import { loadSummary } from '../../../../src/services/report/loadSummary';
 import { TWO_WEEKS } from '../../../support/summarizeRecords';
 

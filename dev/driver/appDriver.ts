@@ -2,19 +2,19 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { provisionAccount } from '../../../dev/backend/accounts';
-import { LOOPBACK_HOST } from '../../../dev/backend/addresses';
-import { DEVICE_STATE_KEY, type DeviceState } from '../../../dev/browser/deviceState';
-import { createManualClock } from '../../../dev/memory/manualClock';
-import { createRecordFactory, type RecordFactory } from '../../../dev/sample/recordFactory';
-import { SAMPLE_NAME } from '../../../dev/sample/samplePatient';
-import { updateServerProfile, writeServerRecords } from '../../../dev/sample/serverRecords';
-import { REPEAT_RADIUS, REPEAT_WINDOW_MS } from '../../../src/constants/motion';
-import type { EntityRecord } from '../../../src/domain/records/entities';
-import type { Profile } from '../../../src/domain/records/profile';
-import type { AccountIdentity } from '../../../src/types/auth';
-import type { AppVisibility } from '../../../src/types/device';
-import type { SessionRecord } from '../../../src/types/session';
+import { REPEAT_RADIUS, REPEAT_WINDOW_MS } from '../../src/constants/motion';
+import type { EntityRecord } from '../../src/domain/records/entities';
+import type { Profile } from '../../src/domain/records/profile';
+import type { AccountIdentity } from '../../src/types/auth';
+import type { AppVisibility } from '../../src/types/device';
+import type { SessionRecord } from '../../src/types/session';
+import { provisionAccount } from '../backend/accounts';
+import { LOOPBACK_HOST } from '../backend/addresses';
+import { DEVICE_STATE_KEY, type DeviceState } from '../browser/deviceState';
+import { createManualClock } from '../memory/manualClock';
+import { createRecordFactory, type RecordFactory } from '../sample/recordFactory';
+import { SAMPLE_NAME } from '../sample/samplePatient';
+import { updateServerProfile, writeServerRecords } from '../sample/serverRecords';
 import { createSignedInStorage } from './signedInStorage';
 
 export const DEFAULT_NOW = '2026-05-20T12:05:00+01:00';

@@ -1,14 +1,11 @@
-import { signInNewConnection } from '../../../dev/backend/accounts';
-import { openHeadlessAccount } from '../../../dev/memory/memoryDiary';
-import { createMemoryStorage } from '../../../dev/memory/memoryStorage';
-import { createRemoteStore } from '../../../src/adapters/firebase/remoteStore';
-import {
-  createSessionRecord,
-  writeSessionRecord,
-} from '../../../src/services/session/sessionStorage';
-import type { AccountIdentity } from '../../../src/types/auth';
-import type { Clock } from '../../../src/types/clock';
-import type { SessionRecord } from '../../../src/types/session';
+import { createRemoteStore } from '../../src/adapters/firebase/remoteStore';
+import { createSessionRecord, writeSessionRecord } from '../../src/services/session/sessionStorage';
+import type { AccountIdentity } from '../../src/types/auth';
+import type { Clock } from '../../src/types/clock';
+import type { SessionRecord } from '../../src/types/session';
+import { signInNewConnection } from '../backend/accounts';
+import { openHeadlessAccount } from '../memory/memoryDiary';
+import { createMemoryStorage } from '../memory/memoryStorage';
 
 interface StorageOptions {
   clock: Clock;
