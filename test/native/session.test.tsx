@@ -31,7 +31,8 @@ async function unlockApp({ deviceLock }) {
 }
 
 beforeEach(() => {
-  TabHeader.mockImplementation(jest.requireActual('../../app/navigation/tab-header').TabHeader);
+  const ActualTabHeader = jest.requireActual('../../app/navigation/tab-header').TabHeader;
+  TabHeader.mockImplementation((props) => <ActualTabHeader {...props} />);
 });
 
 describe('Welcome', () => {
