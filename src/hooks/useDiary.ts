@@ -1,9 +1,9 @@
-import { useStore } from 'zustand';
-
+import { useScreenSnapshot } from './useScreenSnapshot';
 import { useAccount } from '../contexts/AccountContext';
 import type { DiaryState } from '../types/diary';
 
 /** `selector` must return a primitive or a value stored in the state, never a new object. */
 export function useDiary<Selection>(selector: (state: DiaryState) => Selection): Selection {
-  return useStore(useAccount().repository.store, selector);
+  const { store } = useAccount().repository;
+  return useScreenSnapshot(store.subscribe, () => selector(store.getState()));
 }

@@ -6,7 +6,6 @@ import { joinMonthEvents } from '../domain/records/joinMonthEvents';
 import { addDays, listMonths, toMonthKey, type DayKey } from '../domain/time/calendar';
 import { useDiary } from './useDiary';
 import { useEvents } from './useEvents';
-import { useFocusedValue } from './useFocusedValue';
 import { useStoredMonths } from './useStoredMonths';
 
 /** Lists the diary backwards from `lastDay`, adding one stored month per `loadEarlier` call. */
@@ -19,9 +18,7 @@ export function useHistory(lastDay: DayKey, filter: HistoryFilter) {
   const monthsQuery = useStoredMonths();
 
   // The months in memory stay listed while an earlier one loads.
-  const loadedMonths = useFocusedValue(
-    useDiary(useShallow((state) => months.map((month) => state.months[month]))),
-  );
+  const loadedMonths = useDiary(useShallow((state) => months.map((month) => state.months[month])));
   const rows = useMemo(
     () => listHistoryRows(joinMonthEvents(loadedMonths), { from: firstDay, to: lastDay }, filter),
     [loadedMonths, firstDay, lastDay, filter],

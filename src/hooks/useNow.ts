@@ -1,5 +1,6 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 
+import { useScreenSnapshot } from './useScreenSnapshot';
 import { usePlatform } from '../contexts/PlatformContext';
 import { getLocalDay, MINUTE_MS, type DayKey, type Instant } from '../domain/time/calendar';
 
@@ -19,7 +20,7 @@ function useClockValue<Value>(getValue: () => Value): Value {
     },
     [lifecycle],
   );
-  return useSyncExternalStore(subscribe, getValue);
+  return useScreenSnapshot(subscribe, getValue);
 }
 
 /** Returns the current time, rounded down to a multiple of `resolutionMs`. */

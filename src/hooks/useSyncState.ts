@@ -1,9 +1,9 @@
-import { useStore } from 'zustand';
-
+import { useScreenSnapshot } from './useScreenSnapshot';
 import { useAccount } from '../contexts/AccountContext';
 import type { SyncState } from '../types/sync';
 
 /** `selector` must return a primitive or a value stored in the state, never a new object. */
 export function useSyncState<Selection>(selector: (state: SyncState) => Selection): Selection {
-  return useStore(useAccount().sync.store, selector);
+  const { store } = useAccount().sync;
+  return useScreenSnapshot(store.subscribe, () => selector(store.getState()));
 }

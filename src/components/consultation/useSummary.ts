@@ -7,7 +7,6 @@ import { listSummaryMonths } from '../../domain/summary/summaryMonths';
 import { MINUTE_MS, type DayRange } from '../../domain/time/calendar';
 import { useDiary } from '../../hooks/useDiary';
 import { useEvents, type EventsQuery } from '../../hooks/useEvents';
-import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useNow } from '../../hooks/useNow';
 import { useSyncState } from '../../hooks/useSyncState';
 import { hasIncompleteMonth } from '../../services/completeness';
@@ -18,25 +17,21 @@ const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 type SummaryQuery =
   { status: 'ready'; summary: Summary } | Exclude<EventsQuery, { status: 'ready' }>;
 
-/** Recomputes only while the screen is focused, so that it never delays logging on Home. */
 export function useSummary({ from, to }: DayRange): SummaryQuery {
   const { clock } = usePlatform();
-  const selectedRange = useMemo(() => ({ from, to }), [from, to]);
-  const months = useMemo(() => listSummaryMonths(selectedRange), [selectedRange]);
-  const { range, eventsQuery, diary, isIncomplete, refreshedAt } = useFocusedValue({
-    range: selectedRange,
-    eventsQuery: useEvents(months),
-    diary: useDiary(
-      useShallow(({ profile, emergencyCard, medications, doctorQuestions }) => ({
-        profile,
-        emergencyCard,
-        medications,
-        doctorQuestions,
-      })),
-    ),
-    isIncomplete: useSyncState((state) => hasIncompleteMonth(state, months)),
-    refreshedAt: useNow(REFRESH_INTERVAL_MS),
-  });
+  const range = useMemo(() => ({ from, to }), [from, to]);
+  const months = useMemo(() => listSummaryMonths(range), [range]);
+  const eventsQuery = useEvents(months);
+  const diary = useDiary(
+    useShallow(({ profile, emergencyCard, medications, doctorQuestions }) => ({
+      profile,
+      emergencyCard,
+      medications,
+      doctorQuestions,
+    })),
+  );
+  const isIncomplete = useSyncState((state) => hasIncompleteMonth(state, months));
+  const refreshedAt = useNow(REFRESH_INTERVAL_MS);
 
   return useMemo(() => {
     if (eventsQuery.status !== 'ready') return eventsQuery;
