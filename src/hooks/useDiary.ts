@@ -1,6 +1,6 @@
-import { useScreenSnapshot } from './useScreenSnapshot';
 import { useAccount } from '../contexts/AccountContext';
 import type { DiaryState } from '../types/diary';
+import { useScreenSnapshot } from './useScreenSnapshot';
 
 /** `selector` must return a primitive or a value stored in the state, never a new object. */
 export function useDiary<Selection>(selector: (state: DiaryState) => Selection): Selection {

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 
-import { useScreenSnapshot } from './useScreenSnapshot';
 import { usePlatform } from '../contexts/PlatformContext';
 import { getLocalDay, MINUTE_MS, type DayKey, type Instant } from '../domain/time/calendar';
+import { useScreenSnapshot } from './useScreenSnapshot';
 
 const POLL_INTERVAL_MS = 1000;
 
