@@ -13,7 +13,8 @@ interface ChunkPointer {
 
 function isOversize(text: string): boolean {
   if (text.length <= MAX_CHUNK_LENGTH) return false;
-  const nonAsciiCount = text.replace(/[ -~]+/g, '').length;
+  // A quantifier here would overflow the regular expression engine's stack on a long run.
+  const nonAsciiCount = text.length - text.replace(/[^ -~]/g, '').length;
   return text.length + 2 * nonAsciiCount > MAX_VALUE_BYTES;
 }
 
