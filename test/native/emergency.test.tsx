@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { eraseAccountData } from '../../src/services/account';
 import { factory, TEST_USER_ID } from '../support/createTestPlatform';
-import { pressControl, renderApp } from '../support/renderApp';
+import { pressControl, renderApp, waitForStoredText } from '../support/renderApp';
 
 const FIRST_PHRASE = "I have Parkinson's. I am not drunk. Please give me time.";
 
@@ -122,7 +122,7 @@ describe('card form', () => {
     const remoteFields = { ...card.record, allergies: 'Latex', updatedAt: platform.clock.now() };
     server.seedRecords(TEST_USER_ID, [factory.buildEmergencyCard(remoteFields)]);
     await reconnectNetwork(controls);
-    await screen.findByText('Latex', { includeHiddenElements: true });
+    await waitForStoredText(platform, 'Latex');
 
     await pressControl('Save');
 

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { factory, TEST_USER_ID } from '../support/createTestPlatform';
-import { pressControl, renderApp } from '../support/renderApp';
+import { pressControl, renderApp, waitForStoredText } from '../support/renderApp';
 
 const levodopa = factory.buildMedication({ scheduledTimes: ['08:00', '12:00'] });
 
@@ -95,7 +95,7 @@ describe('the medication form', () => {
   });
 
   test('keeps a field that another phone changed while the form was open', async () => {
-    const { server, controls } = await renderEditForm();
+    const { server, controls, platform } = await renderEditForm();
     fireEvent.changeText(screen.getByLabelText('Strength (optional)'), '125 mg');
     const record = {
       ...levodopa.record,
@@ -105,7 +105,7 @@ describe('the medication form', () => {
     server.seedRecords(TEST_USER_ID, [{ entity: 'medications', record }]);
     await act(async () => controls.setVisibility('background'));
     await act(async () => controls.setVisibility('active'));
-    await screen.findAllByText(/^Madopar/, { includeHiddenElements: true });
+    await waitForStoredText(platform, 'Madopar');
     await pressControl('Save');
 
     expect(await screen.findByText('Madopar 125 mg')).toBeOnTheScreen();

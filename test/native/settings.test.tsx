@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PALETTES } from '../../src/constants/palette';
 import { MEDICAL_NOTICE } from '../../src/domain/labels';
 import { factory, TEST_IDENTITY, TEST_USER_ID } from '../support/createTestPlatform';
-import { pressControl, renderApp } from '../support/renderApp';
+import { pressControl, renderApp, waitForStoredText } from '../support/renderApp';
 
 async function renderSettings(options?) {
   const app = await renderApp(options);
@@ -127,10 +127,10 @@ describe('signing out', () => {
   });
 
   test('never claims a backup for an account that was deleted elsewhere', async () => {
-    const { server } = await renderSettings();
+    const { server, platform } = await renderSettings();
     server.deleteAccount(TEST_USER_ID);
     await pressControl('Dark', 'radio');
-    await screen.findByText(/This account was deleted/, { includeHiddenElements: true });
+    await waitForStoredText(platform, '"isAccountDeleted":true');
 
     await pressControl('Sign out');
 

@@ -57,3 +57,10 @@ export async function pressControl(name: string | RegExp, role = 'button') {
     nowSpy.mockRestore();
   });
 }
+
+/** Waits until sync has stored `text`. A screen behind the front one does not show it yet. */
+export function waitForStoredText({ storage }: Platform, text: string) {
+  return waitFor(async () => {
+    expect((await storage.getMany(await storage.listKeys())).join()).toContain(text);
+  });
+}
