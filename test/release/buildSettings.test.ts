@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
-import { devNull } from 'node:os';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const MISSING_SETTINGS = {
@@ -9,11 +10,15 @@ const MISSING_SETTINGS = {
   EXPO_PUBLIC_FUNCTIONS_URL: '',
 };
 
+// Expo deletes its output path before it bundles, so the path must be disposable.
+const outputDirectory = mkdtempSync(path.join(tmpdir(), 'daytide-bundle-'));
+afterAll(() => rmSync(outputDirectory, { recursive: true, force: true }));
+
 test.each([
   ['npm run build', 'npm run build'],
   [
     'the bundling step of Xcode and Gradle',
-    `npx expo export:embed --platform android --dev false --entry-file index.ts --bundle-output ${devNull}`,
+    `npx expo export:embed --platform android --dev false --entry-file index.ts --bundle-output "${outputDirectory}/index.bundle"`,
   ],
 ])('%s fails and names the missing settings', (_description, command) => {
   const { status, stderr } = spawnSync(command, {
