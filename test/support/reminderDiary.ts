@@ -9,7 +9,7 @@ export async function openReminderDiary(
   drafts: readonly MedicationDraft[],
   { now = '2026-03-10T05:00', zone = 'Europe/London', pendingLimit = 64, isEnabled = true } = {},
 ) {
-  const { context, account, clock, storage } = await createMemoryDiary({ now, zone });
+  const { context, account, clock, storage, server } = await createMemoryDiary({ now, zone });
   for (const draft of drafts) await addMedication(context, draft);
   const medicationIds = account.repository.store.getState().medications.map(({ id }) => id);
 
@@ -21,5 +21,14 @@ export async function openReminderDiary(
 
   /** Returns a service with no memory of earlier calls, as after a relaunch. */
   const relaunchService = () => getReminderService({ ...account }, platform);
-  return { ...platform, context, account, medicationIds, service, advanceTime, relaunchService };
+  return {
+    ...platform,
+    context,
+    account,
+    server,
+    medicationIds,
+    service,
+    advanceTime,
+    relaunchService,
+  };
 }

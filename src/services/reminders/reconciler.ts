@@ -2,7 +2,7 @@ import { listRounds, type Round } from '../../domain/adherence/rounds';
 import { getPlanRange, planReminders } from '../../domain/reminders/planReminders';
 import type { ReminderRequest } from '../../domain/reminders/request';
 import { parseSnoozeIds, planSnoozes, type Snooze } from '../../domain/reminders/snoozes';
-import { addDays, DAY_MS, getLocalDay, listMonths } from '../../domain/time/calendar';
+import { addDays, getLocalDay, listMonths } from '../../domain/time/calendar';
 import type { DiaryRepository } from '../../types/diary';
 import type { NotificationStatus } from '../../types/notifications';
 import type { Platform } from '../../types/platform';
@@ -16,6 +16,8 @@ interface ReconcileInput {
   preferences: ReminderPreferences;
   status: NotificationStatus;
   newSnoozes: readonly Snooze[];
+  /** False while a restore or a damaged partition may have left medications out of the diary. */
+  hasAllMedications: boolean;
 }
 
 /** Returns a function that makes the pending notifications match the diary. It is not reentrant. */
@@ -42,12 +44,24 @@ export function createReconciler(
     });
   }
 
+  function listObsoleteIds(
+    plan: readonly ReminderRequest[],
+    pendingIds: readonly string[],
+    { preferences, hasAllMedications }: ReconcileInput,
+  ): string[] {
+    const unplannedIds = pendingIds.filter((id) => !plan.some((request) => request.id === id));
+    if (hasAllMedications || !preferences.isEnabled) return unplannedIds;
+    // A request from an earlier launch may belong to a medication that is missing.
+    return unplannedIds.filter((id) => signatureById.has(id));
+  }
+
   async function applyPlan(
     plan: readonly ReminderRequest[],
     pendingIds: readonly string[],
-    status: NotificationStatus,
+    input: ReconcileInput,
   ) {
-    const obsoleteIds = pendingIds.filter((id) => !plan.some((request) => request.id === id));
+    const { status } = input;
+    const obsoleteIds = listObsoleteIds(plan, pendingIds, input);
     let freeSlotCount = notifications.pendingLimit - 1 - pendingIds.length;
 
     // Obsolete requests go last or one at a time, so an interruption leaves reminders in place.
@@ -67,21 +81,17 @@ export function createReconciler(
   }
 
   async function dismissSettledRounds(rounds: readonly Round[]) {
-    const now = clock.now();
-    for (const { at, time, pendingDoses } of rounds) {
-      const isLatestOccurrence = at <= now && now - at < DAY_MS;
-      if (!isLatestOccurrence || pendingDoses.length > 0 || dismissedRoundInstants.has(at))
-        continue;
+    const pastRounds = rounds.filter((round) => round.at <= clock.now());
+    const latestRoundByTime = new Map(pastRounds.map((round) => [round.time, round]));
+    for (const { at, time, pendingDoses } of latestRoundByTime.values()) {
+      if (pendingDoses.length > 0 || dismissedRoundInstants.has(at)) continue;
       await notifications.dismissRound(time);
       dismissedRoundInstants.add(at);
     }
   }
 
-  return async function reconcileNotifications({
-    preferences,
-    status,
-    newSnoozes,
-  }: ReconcileInput) {
+  return async function reconcileNotifications(input: ReconcileInput) {
+    const { preferences, newSnoozes } = input;
     const { isEnabled, showsNames } = preferences;
     const pendingIds = (await notifications.listPendingIds()).filter(
       (id) => id !== TEST_REQUEST_ID,
@@ -97,7 +107,7 @@ export function createReconciler(
       maxRequestCount,
     });
 
-    await applyPlan([...snoozes, ...reminders], pendingIds, status);
+    await applyPlan([...snoozes, ...reminders], pendingIds, input);
     await dismissSettledRounds(rounds);
   };
 }

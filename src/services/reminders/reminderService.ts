@@ -6,6 +6,7 @@ import type { Account } from '../../types/account';
 import type { Unsubscribe } from '../../types/device';
 import type { NotificationStatus } from '../../types/notifications';
 import type { Platform } from '../../types/platform';
+import { hasReferenceData } from '../completeness';
 import { createReconciler, TEST_REQUEST_ID } from './reconciler';
 import {
   DEFAULT_REMINDER_PREFERENCES,
@@ -33,7 +34,7 @@ export interface ReminderState {
 }
 
 /** Its asynchronous methods never reject: they resolve to `false` on failure. */
-function createReminderService({ userId, repository }: Account, platform: ReminderPlatform) {
+function createReminderService({ userId, repository, sync }: Account, platform: ReminderPlatform) {
   const { clock, lifecycle, notifications, storage } = platform;
   const reconcileNotifications = createReconciler(repository, platform);
   const mutex = new Mutex();
@@ -70,7 +71,8 @@ function createReminderService({ userId, repository }: Account, platform: Remind
     const preferences = store.getState().preferences ?? (await loadPreferences());
     const status = await notifications.getStatus();
     store.setState({ status });
-    await reconcileNotifications({ preferences, status, newSnoozes });
+    const hasAllMedications = hasReferenceData(sync.store.getState());
+    await reconcileNotifications({ preferences, status, newSnoozes, hasAllMedications });
     store.setState({ hasFailed: false });
   }
 

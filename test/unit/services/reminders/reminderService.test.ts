@@ -1,11 +1,17 @@
+import { openHeadlessAccount } from '../../../../dev/memory/memoryDiary';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../../src/domain/time/calendar';
 import { eraseAccountData } from '../../../../src/services/account';
+import { createCommandContext } from '../../../../src/services/commands/command';
 import { logRound } from '../../../../src/services/commands/doseCommands';
 import {
+  addMedication,
   changeMedication,
   stopMedication,
 } from '../../../../src/services/commands/medicationCommands';
-import { closeReminders } from '../../../../src/services/reminders/reminderService';
+import {
+  closeReminders,
+  getReminderService,
+} from '../../../../src/services/reminders/reminderService';
 import { buildMedicationDraft } from '../../../support/medicationDraft';
 import { openReminderDiary } from '../../../support/reminderDiary';
 
@@ -116,6 +122,15 @@ describe('reconciling', () => {
     expect(notifications.dismissRound.mock.calls).toEqual([['08:00']]);
   });
 
+  test("an unlogged round stays in the notification centre 23 hours after yesterday's", async () => {
+    const { context, clock, notifications, relaunchService } = await openReminderDiary(DRAFTS);
+    clock.setTime('2026-03-28T08:00');
+    await logRound(context, { day: '2026-03-28', time: '08:00' });
+    clock.setTime('2026-03-29T08:00');
+    await relaunchService().refreshReminders();
+    expect(notifications.dismissRound).not.toHaveBeenCalled();
+  });
+
   test('undoing an early log restores its reminder', async () => {
     const { context, service, advanceTime } = await openReminderDiary(DRAFTS);
     const result = await logRound(context, MORNING_ROUND);
@@ -211,6 +226,41 @@ describe('failures', () => {
     await logRound(context, MORNING_ROUND);
     await service.refreshReminders();
     expect(await notifications.listPendingIds()).toContain('daily/08:00');
+  });
+});
+
+describe('while damaged medications wait for their refill', () => {
+  async function openDamagedDiary() {
+    const diary = await openReminderDiary(DRAFTS);
+    const { userId, sync, close } = diary.account;
+    await sync.syncNow();
+    await close();
+    diary.storage.values.set(`diary/${userId}/records/medications`, '{');
+    const { storage, clock, server } = diary;
+    const account = await openHeadlessAccount({ storage, clock, remote: server.remote }, userId);
+    const context = createCommandContext(account, diary.context);
+    return { ...diary, context, service: getReminderService(account, diary) };
+  }
+
+  test('their reminders stay pending', async () => {
+    const { service, advanceTime } = await openDamagedDiary();
+    await service.refreshReminders();
+    expect(listClockTimes(advanceTime(DAY_MS))).toEqual(['08:00', '20:00']);
+  });
+
+  test('reminders follow the edit of a medication added since', async () => {
+    const { context, service, advanceTime } = await openDamagedDiary();
+    const { value } = await addMedication(context, buildMedicationDraft(['12:00']));
+    await service.refreshReminders();
+    await changeMedication(context, value.id, buildMedicationDraft(['13:00']));
+    await service.refreshReminders();
+    expect(listClockTimes(advanceTime(DAY_MS))).toEqual(['08:00', '13:00', '20:00']);
+  });
+
+  test('turning reminders off cancels theirs', async () => {
+    const { service, advanceTime } = await openDamagedDiary();
+    await service.updatePreferences({ isEnabled: false });
+    expect(advanceTime(DAY_MS)).toEqual([]);
   });
 });
 
