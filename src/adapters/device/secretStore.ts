@@ -55,11 +55,16 @@ async function readChunks(key: string, slot: Slot): Promise<string[]> {
 }
 
 /** Removes the last chunk first, so that `readChunks` finds whatever an interruption leaves. */
-async function clearSlot(key: string, slot: Slot): Promise<void> {
-  const chunks = await readChunks(key, slot);
-  for (let index = chunks.length - 1; index >= 0; index -= 1) {
+async function removeChunks(key: string, { slot, chunkCount }: Header): Promise<void> {
+  for (let index = chunkCount - 1; index >= 0; index -= 1) {
     await removeEntry(key, `${slot}${index}`);
   }
+}
+
+/** Removes the chunks that an interrupted call left in a slot that no header names. */
+async function removeOrphanedChunks(key: string, slot: Slot): Promise<void> {
+  const chunks = await readChunks(key, slot);
+  await removeChunks(key, { slot, chunkCount: chunks.length });
 }
 
 async function readValue(key: string): Promise<string | null> {
@@ -71,22 +76,24 @@ async function readValue(key: string): Promise<string | null> {
 }
 
 async function writeValue(key: string, value: string): Promise<void> {
-  const previousSlot = (await readHeader(key))?.slot ?? 'b';
+  const previous = await readHeader(key);
   const chunks = value.match(CHUNK_PATTERN) ?? [];
-  const header: Header = { slot: previousSlot === 'a' ? 'b' : 'a', chunkCount: chunks.length };
+  const header: Header = { slot: previous?.slot === 'a' ? 'b' : 'a', chunkCount: chunks.length };
 
-  await clearSlot(key, header.slot);
+  await removeOrphanedChunks(key, header.slot);
   for (const [index, chunk] of chunks.entries()) {
     await writeEntry(key, `${header.slot}${index}`, chunk);
   }
   await writeEntry(key, 'header', JSON.stringify(header));
-  await clearSlot(key, previousSlot);
+  if (previous) await removeChunks(key, previous);
 }
 
 async function removeValue(key: string): Promise<void> {
+  const header = await readHeader(key);
   await removeEntry(key, 'header');
-  await clearSlot(key, 'a');
-  await clearSlot(key, 'b');
+  if (header) await removeChunks(key, header);
+  await removeOrphanedChunks(key, 'a');
+  await removeOrphanedChunks(key, 'b');
 }
 
 const mutex = new Mutex();

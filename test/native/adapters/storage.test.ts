@@ -148,11 +148,28 @@ describe('deviceSecretStore', () => {
     },
   );
 
-  test('reports a value with a missing chunk as absent', async () => {
-    await deviceSecretStore.setItem(KEY, OLD_VALUE);
-    keychainEntries.delete([...keychainEntries.keys()][1]);
+  describe('with a missing chunk', () => {
+    beforeEach(async () => {
+      await deviceSecretStore.setItem(KEY, OLD_VALUE);
+      keychainEntries.delete([...keychainEntries.keys()][1]);
+    });
 
-    expect(await deviceSecretStore.getItem(KEY)).toBeNull();
+    test('reports the value as absent', async () => {
+      expect(await deviceSecretStore.getItem(KEY)).toBeNull();
+    });
+
+    test('removes the chunks that follow it', async () => {
+      await deviceSecretStore.removeItem(KEY);
+
+      expect(keychainEntries.size).toBe(0);
+    });
+
+    test('reads a shorter value that reuses the slot', async () => {
+      await deviceSecretStore.setItem(KEY, OLD_VALUE);
+      await deviceSecretStore.setItem(KEY, NEW_VALUE);
+
+      expect(await deviceSecretStore.getItem(KEY)).toBe(NEW_VALUE);
+    });
   });
 
   test('rejects when the Keychain cannot be read', async () => {
