@@ -28,7 +28,7 @@ beforeAll(() => {
     recursive: true,
     filter: (source) => !UNTRACKED_NAME.test(path.basename(source)),
   });
-  runCommand('npm', 'install', '--include=dev', '--prefer-offline', '--no-audit', '--no-fund');
+  runCommand('npm', 'ci', '--include=dev', '--prefer-offline', '--no-audit', '--no-fund');
   runCommand('npm', 'run', 'build');
   runCommand('npm', 'prune', '--omit=dev', '--no-audit', '--no-fund');
 }, INSTALL_TIMEOUT_MS);
