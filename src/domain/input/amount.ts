@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_DOSE_AMOUNT } from '../records/limits';
+import { normalizeCharacters } from './normalizeCharacters';
 
 const MAX_DECIMAL_PLACES = 4;
 
@@ -10,17 +11,13 @@ const FRACTION_PATTERN = /^(?:(\d+)(?: | ?[-+] ?))?(\d+) ?\/ ?(\d+)$/;
 const AMBIGUOUS_COMMA_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
 
 function normalizeAmountText(text: string): string {
-  return (
-    text
-      // NFKC turns fractions and superscripts into digits: without this space, "1½" is "11⁄2".
-      .replace(/[¼-¾⅐-⅞¹²³⁰⁴-⁹]/g, ' $&')
-      .normalize('NFKC')
-      .replace(/\p{Cf}/gu, '')
-      .replace(/[⁄∕]/g, '/')
-      .replace(/[·。]/g, '.')
-      .replace(/\s+/g, ' ')
-      .trim()
-  );
+  // NFKC turns fractions and superscripts into digits: without this space, "1½" is "11⁄2".
+  const spacedText = text.replace(/[¼-¾⅐-⅞¹²³⁰⁴-⁹]/g, ' $&');
+  return normalizeCharacters(spacedText)
+    .replace(/[⁄∕]/g, '/')
+    .replace(/[·。]/g, '.')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 function roundAmount(amount: number): number {

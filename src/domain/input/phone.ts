@@ -8,6 +8,7 @@ import { z } from 'zod';
 
 import { emergencyNumberField } from '../records/emergencyCard';
 import { phoneField } from '../records/fields';
+import { normalizeCharacters } from './normalizeCharacters';
 
 export type PhoneRegion = CountryCode;
 
@@ -43,11 +44,9 @@ export function resolvePhoneRegion(
   return null;
 }
 
-/** Address books wrap numbers in direction marks (Cf). A Japanese keyboard types U+30FC for "-". */
+/** Address books wrap numbers in direction marks. A Japanese keyboard types U+30FC for "-". */
 function normalizePhoneText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
+  return normalizeCharacters(text)
     .replace(/[\p{Pd}\u2212\u30FC]/gu, '-')
     .replace(/\s+/g, ' ')
     .trim()
