@@ -1,12 +1,14 @@
 import escapeHtml from 'escape-html';
 
+import type { FormValues } from '../http';
 import type { AuthorizationRequest } from '../signIn/authorizationRequest';
+import { CODE_LENGTH } from '../signIn/limits';
 
 /** The state of a form that is shown again after a submission. */
 export interface FormState {
   status?: number;
   notice?: string;
-  values?: Partial<Record<string, string>>;
+  values?: FormValues;
   errors?: Partial<Record<string, string[]>>;
 }
 
@@ -17,7 +19,10 @@ const FIELDS = {
   identifier: { label: 'Account ID or e-mail', attributes: EMAIL_ATTRIBUTES },
   name: { label: 'Your name', attributes: 'autocomplete="name" autocapitalize="words"' },
   email: { label: 'Your e-mail', attributes: EMAIL_ATTRIBUTES },
-  code: { label: '8-digit code', attributes: 'inputmode="numeric" autocomplete="one-time-code"' },
+  code: {
+    label: `${CODE_LENGTH}-digit code`,
+    attributes: 'inputmode="numeric" autocomplete="one-time-code"',
+  },
 };
 
 export function renderNotice(text: string | undefined, id = 'notice'): string {

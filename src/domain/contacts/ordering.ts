@@ -12,3 +12,8 @@ export function sortByIds<Item extends { id: string }>(
 export function assignOrder<Item extends { order: number }>(items: readonly Item[]): Item[] {
   return items.map((item, index) => (item.order === index ? item : { ...item, order: index }));
 }
+
+/** Returns the `order` of an item appended to `items`, which are ascending by `order`. */
+export function getNextOrder(items: readonly { order: number }[]): number {
+  return (items.at(-1)?.order ?? -1) + 1;
+}

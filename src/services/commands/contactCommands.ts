@@ -5,7 +5,7 @@ import {
   messageInput,
   type MessageDraft,
 } from '../../domain/contacts/messages';
-import { assignOrder, sortByIds } from '../../domain/contacts/ordering';
+import { assignOrder, getNextOrder, sortByIds } from '../../domain/contacts/ordering';
 import { parseDraft } from '../../domain/input/draft';
 import type { PhoneRegion } from '../../domain/input/phone';
 import type { Contact, MessageTemplate } from '../../domain/records/contact';
@@ -35,11 +35,10 @@ export const addContact = defineCommand(
   async (context, draft: ContactDraft, region: PhoneRegion | null) => {
     const parsed = parseDraft(createContactInput(region), draft);
     if (!parsed.ok) return parsed;
-    const lastContact = context.repository.store.getState().contacts.at(-1);
     return storeContact(context, {
       ...createRecordFields(context),
       ...parsed.value,
-      order: lastContact ? lastContact.order + 1 : 0,
+      order: getNextOrder(context.repository.store.getState().contacts),
       messageTemplates: [],
     });
   },

@@ -1,3 +1,4 @@
+import { getNextOrder } from '../../domain/contacts/ordering';
 import { parseDraft } from '../../domain/input/draft';
 import { createTombstone } from '../../domain/records/entities';
 import { createFailure, createSuccess } from '../../domain/refusal';
@@ -23,7 +24,7 @@ export const saveQuestion = defineCommand(
     if (!existing && !canAddQuestion(questions)) {
       return createFailure({ code: 'limit-reached', message: QUESTION_LIMIT_TEXT });
     }
-    const order = (questions.at(-1)?.order ?? -1) + 1;
+    const order = getNextOrder(questions);
     const record = { ...(existing ?? { ...createRecordFields(context), order }), ...parsed.value };
     await context.repository.save([{ entity: 'doctorQuestions', record }]);
     return createSuccess(undefined);

@@ -72,7 +72,6 @@ export async function createOwner() {
   return {
     userId,
     client,
-    profile,
     /** Returns a valid record that is newer than every record returned before. */
     buildRecord: (entity) => {
       updatedAt += 10;
