@@ -130,6 +130,16 @@ describe('card form', () => {
     expect(screen.getByText('Latex')).toBeOnTheScreen();
   });
 
+  test('a date of birth from the platform picker is saved', async () => {
+    const { platform } = await openCard();
+    await pressControl('Edit card');
+    await pressControl('Date of birth: Use the calendar');
+    fireEvent(screen.UNSAFE_getByType(platform.picker.Component), 'change', '1950-03-07');
+    await pressControl('Done');
+    await pressControl('Save');
+    expect(await screen.findByTestId('card-entry-Date of birth')).toHaveTextContent(/7 March 1950/);
+  });
+
   test('an incomplete date of birth is refused beside its field', async () => {
     await openCard();
     await pressControl('Edit card');

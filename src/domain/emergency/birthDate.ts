@@ -5,6 +5,8 @@ import type { DayKey } from '../time/calendar';
 import { formatDay } from '../time/format';
 
 const MIN_BIRTH_YEAR = 1900;
+/** Opening the picker at this age keeps most users' years of birth within a short scroll. */
+const TYPICAL_AGE_YEARS = 70;
 const DATE_PATTERNS = ['YYYY M D', 'YYYY MMM D', 'YYYY MMMM D'];
 
 const partInput = z
@@ -39,6 +41,16 @@ export function createBirthDateInput(today: DayKey) {
 export function toBirthDateDraft(birthDate: DayKey | null): BirthDateDraft {
   const [year = '', month = '', day = ''] = birthDate?.split('-') ?? [];
   return { day, month, year };
+}
+
+/** Returns the typed date, else 1 January of the typed year, else 1 January of a typical year. */
+export function getBirthPickerDay(draft: BirthDateDraft, today: DayKey): DayKey {
+  const input = createBirthDateInput(today);
+  return (
+    input.safeParse(draft).data ??
+    input.safeParse({ ...draft, day: '1', month: '1' }).data ??
+    `${moment.utc(today).year() - TYPICAL_AGE_YEARS}-01-01`
+  );
 }
 
 /** Formats a date of birth as "12 March 1950 (age 76)". */

@@ -1,6 +1,7 @@
 import {
   createBirthDateInput,
   formatBirthDateWithAge,
+  getBirthPickerDay,
   toBirthDateDraft,
 } from '../../../../src/domain/emergency/birthDate';
 
@@ -33,6 +34,16 @@ test.each([
 
 test.each(['1950-03-07', null])('the draft of %j parses to the same value', (birthDate) => {
   expect(birthDateInput.parse(toBirthDateDraft(birthDate))).toBe(birthDate);
+});
+
+test.each([
+  ['7', '3', '1950', '1950-03-07'],
+  ['', '', '1950', '1950-01-01'],
+  ['31', '2', '1950', '1950-01-01'],
+  ['7', '3', '50', '1956-01-01'],
+  ['', '', '', '1956-01-01'],
+])('for %j %j %j the picker opens at %s', (day, month, year, expected) => {
+  expect(getBirthPickerDay({ day, month, year }, '2026-05-04')).toBe(expected);
 });
 
 test.each([
