@@ -1,15 +1,18 @@
-import { useLayoutEffect } from 'react';
+import { useState } from 'react';
 
+import { EmergencyCardView } from '../../src/components/emergency/EmergencyCardView';
+import { SpeakView } from '../../src/components/emergency/SpeakView';
 import { useSession } from '../../src/contexts/SessionContext';
-import { useToaster } from '../../src/contexts/ToastContext';
+import { useHardwareBack } from '../../src/hooks/useHardwareBack';
 import { clearCardRequest } from '../../src/services/session/cardRequest';
-import { StandaloneCard } from '../emergency/standalone-card';
 
-/** The emergency card while the diary is not mounted. */
+/** The read-only card, for the lock screen and the error boundary. It needs no navigator. */
 export function RequestedCard() {
   const session = useSession();
-  const toaster = useToaster();
-  // A toast left by the diary would expose its text and its Undo outside the lock.
-  useLayoutEffect(() => toaster.dismiss(), [toaster]);
-  return <StandaloneCard onClose={() => clearCardRequest(session)} />;
+  const [isSpeakOpen, setIsSpeakOpen] = useState(false);
+  const goBack = () => (isSpeakOpen ? setIsSpeakOpen(false) : clearCardRequest(session));
+  useHardwareBack(goBack);
+
+  if (isSpeakOpen) return <SpeakView onBack={goBack} />;
+  return <EmergencyCardView onBack={goBack} onSpeak={() => setIsSpeakOpen(true)} />;
 }

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { MINUTE_MS } from '../../src/domain/time/calendar';
 import { eraseAccountData } from '../../src/services/account';
+import { LOCK_TIMEOUT_MINUTES } from '../../src/services/session/backgroundTimer';
 import { factory, TEST_USER_ID } from '../support/createTestPlatform';
 import { pressControl, renderApp, waitForStoredText } from '../support/renderApp';
 
@@ -111,6 +113,24 @@ describe('emergency card', () => {
     await openCard({ platform: { telephony: { startCall } } });
     await pressControl(/^Call 999/);
     expect(screen.getByText(/The number is 999/)).toBeOnTheScreen();
+  });
+});
+
+describe('diary toasts', () => {
+  test('opening the card dismisses a toast with Undo', async () => {
+    await renderApp({ records });
+    await pressControl('Off started');
+    await screen.findByRole('button', { name: 'Undo' });
+    await pressControl('Emergency card');
+    expect(screen.queryByTestId('toast')).toBeNull();
+  });
+
+  test('a dose logged from a reminder is confirmed over the card without Undo', async () => {
+    const { controls, platform } = await openCard({ now: '2026-05-05T06:02' });
+    const response = { action: 'taken', roundTime: '06:00', deliveredAt: platform.clock.now() };
+    await act(async () => controls.respondToReminder(response));
+    expect(await screen.findByText('Levodopa logged at 06:02')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 });
 
@@ -264,6 +284,17 @@ describe('on the lock screen', () => {
     await openCard(lockedOptions);
     expect(await screen.findByText('Penicillin')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Edit|Print|Share/ })).toBeNull();
+  });
+
+  test('a toast left by the diary is not shown', async () => {
+    const { controls, platform } = await renderApp({ sessionRecord: lockedOptions.sessionRecord });
+    await pressControl('Off started');
+    await screen.findByRole('button', { name: 'Undo' });
+    await act(async () => controls.setVisibility('background'));
+    platform.clock.advance(LOCK_TIMEOUT_MINUTES * MINUTE_MS);
+    await act(async () => controls.openEmergencyShortcut());
+    expect(screen.getByText("I have Parkinson's disease")).toBeOnTheScreen();
+    expect(screen.queryByTestId('toast')).toBeNull();
   });
 
   test('Speak for me is read-only', async () => {

@@ -17,6 +17,7 @@ import { ContactCallButton } from './ContactCallButton';
 import { MedicationSection } from './MedicationSection';
 import { MissingValue } from './MissingValue';
 import { useCardContent } from './useCardContent';
+import { useUndoSuppression } from './useUndoSuppression';
 
 interface EmergencyCardViewProps {
   onBack: () => void;
@@ -39,6 +40,7 @@ export function EmergencyCardView({
   const [firstContact] = contacts;
   // A helper could not unlock the phone again if it locked while they read.
   useKeepAwake();
+  useUndoSuppression();
 
   return (
     <Page header={{ title: 'Emergency card', isEmergency: true, onBack, actions: headerActions }}>
