@@ -62,6 +62,27 @@ test('the shortcut launches to the card offline, with allergies on the first scr
   await expect(app.getText('Penicillin')).toBeInViewport();
 });
 
+for (const [width, height, textScale] of [
+  [320, 568, 1],
+  [320, 568, 2],
+  [360, 640, 1],
+  [390, 844, 2],
+]) {
+  test(`allergies need no scrolling at ${width}×${height} with text at ${textScale}`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await app.open({
+      records: createSampleRecords(1),
+      profile: { textScale },
+      path: '/#emergency',
+    });
+    await expect(app.getControl('Speak for me')).toBeInViewport({ ratio: 1 });
+    await expect(page.getByTestId('card-entry-Allergies')).toBeInViewport({ ratio: 1 });
+  });
+}
+
 test('Speak for me is one tap from the card, and reads a phrase aloud', async ({ app, page }) => {
   await app.open({ path: '/#emergency' });
   await app.tap('Speak for me');

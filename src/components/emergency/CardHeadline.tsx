@@ -4,14 +4,15 @@ import { SPACE } from '../../constants/layout';
 import { BYSTANDER_NOTE, DIAGNOSIS_STATEMENT } from '../../domain/emergency/card';
 import { AppText } from '../common/AppText';
 
-/** Keeps "Speak for me" in view on a small phone at the largest text size. */
+/** Keeps "Speak for me" and the allergies in view on a small phone at the largest text size. */
 const MAX_TEXT_SCALE = 1.3;
 
 interface CardHeadlineProps {
   fullName: string;
+  isCondensed: boolean;
 }
 
-export function CardHeadline({ fullName }: CardHeadlineProps) {
+export function CardHeadline({ fullName, isCondensed }: CardHeadlineProps) {
   return (
     <View style={styles.headline}>
       {fullName !== '' && (
@@ -19,7 +20,12 @@ export function CardHeadline({ fullName }: CardHeadlineProps) {
           My name is {fullName}
         </AppText>
       )}
-      <AppText variant="display" role="heading" aria-level={2} maxScale={MAX_TEXT_SCALE}>
+      <AppText
+        variant={isCondensed ? 'title' : 'display'}
+        role="heading"
+        aria-level={2}
+        maxScale={MAX_TEXT_SCALE}
+      >
         {DIAGNOSIS_STATEMENT}
       </AppText>
       <AppText maxScale={MAX_TEXT_SCALE}>{BYSTANDER_NOTE}</AppText>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatBirthDateWithAge } from '../../domain/emergency/birthDate';
@@ -19,6 +19,9 @@ import { MissingValue } from './MissingValue';
 import { useCardContent } from './useCardContent';
 import { useUndoSuppression } from './useUndoSuppression';
 
+/** Below this window height per unit of text scale, the call buttons can hide the allergies. */
+const MIN_FULL_LAYOUT_HEIGHT = 660;
+
 interface EmergencyCardViewProps {
   onBack: () => void;
   onSpeak: () => void;
@@ -34,7 +37,8 @@ export function EmergencyCardView({
   headerActions,
   children,
 }: EmergencyCardViewProps) {
-  const { palette } = useTheme();
+  const { palette, textScale } = useTheme();
+  const isCondensed = useWindowDimensions().height / textScale < MIN_FULL_LAYOUT_HEIGHT;
   const today = useToday();
   const { card, medications, contacts } = useCardContent();
   const [firstContact] = contacts;
@@ -42,9 +46,11 @@ export function EmergencyCardView({
   useKeepAwake();
   useUndoSuppression();
 
+  const alertStyle = [styles.alerts, { borderColor: palette.danger }];
+  const allergies = <CardEntry isProminent label={CARD_LABELS.allergies} value={card.allergies} />;
   return (
     <Page header={{ title: 'Emergency card', isEmergency: true, onBack, actions: headerActions }}>
-      <CardHeadline fullName={card.fullName} />
+      <CardHeadline fullName={card.fullName} isCondensed={isCondensed} />
       <ActionButton
         variant="primary"
         icon="volume-high"
@@ -52,6 +58,7 @@ export function EmergencyCardView({
         onPress={onSpeak}
         style={styles.speakButton}
       />
+      {isCondensed && <Card style={alertStyle}>{allergies}</Card>}
       {firstContact && <ContactCallButton contact={firstContact} />}
       {card.emergencyNumber !== null && (
         <CallButton
@@ -61,8 +68,8 @@ export function EmergencyCardView({
           phone={card.emergencyNumber}
         />
       )}
-      <Card style={[styles.alerts, { borderColor: palette.danger }]}>
-        <CardEntry isProminent label={CARD_LABELS.allergies} value={card.allergies} />
+      <Card style={alertStyle}>
+        {!isCondensed && allergies}
         <CardEntry isProminent label={CARD_LABELS.implantedDevices} value={card.implantedDevices} />
       </Card>
       <MedicationSection medications={medications} />
