@@ -1,12 +1,13 @@
-import { useState, type Ref } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import type { Ref } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
-import { MIN_TARGET_SIZE, RADIUS, SPACE } from '../../constants/layout';
+import { MIN_TARGET_SIZE, SPACE } from '../../constants/layout';
 import { FONT_FAMILY, getFontSize } from '../../constants/typography';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { amountInput, stepAmount } from '../../domain/input/amount';
 import { Field } from './Field';
+import { FieldInput } from './FieldInput';
 import { IconButton } from './IconButton';
 
 interface AmountFieldProps {
@@ -22,8 +23,7 @@ interface AmountFieldProps {
 /** A dose amount that can be typed, or stepped with the buttons on either side. */
 export function AmountField({ label, hint, value, error, onChange, ref }: AmountFieldProps) {
   const { feedback } = usePlatform();
-  const { palette, textScale, colorScheme } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
+  const { textScale } = useTheme();
 
   function stepValue(direction: 1 | -1) {
     const amount = amountInput.safeParse(value);
@@ -32,12 +32,6 @@ export function AmountField({ label, hint, value, error, onChange, ref }: Amount
     feedback.announce(nextValue);
   }
 
-  const appearance = {
-    fontSize: getFontSize('heading', textScale),
-    color: palette.text,
-    backgroundColor: palette.card,
-    borderColor: isFocused || error ? palette.gold : palette.outline,
-  };
   return (
     <Field label={label} hint={hint} error={error}>
       <View style={styles.row}>
@@ -48,19 +42,16 @@ export function AmountField({ label, hint, value, error, onChange, ref }: Amount
           onPress={() => stepValue(-1)}
           style={styles.button}
         />
-        <TextInput
+        <FieldInput
           ref={ref}
-          aria-label={label}
-          accessibilityHint={error ?? hint}
-          allowFontScaling={false}
-          keyboardAppearance={colorScheme}
+          label={label}
+          hint={hint}
+          error={error}
           keyboardType="decimal-pad"
           selectTextOnFocus
           value={value}
           onChangeText={onChange}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          style={[styles.input, appearance]}
+          style={[styles.input, { fontSize: getFontSize('heading', textScale) }]}
         />
         <IconButton
           variant="step"
@@ -80,10 +71,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 3,
     minWidth: MIN_TARGET_SIZE,
-    minHeight: MIN_TARGET_SIZE,
     padding: SPACE.sm,
-    borderRadius: RADIUS.control,
-    borderWidth: 2,
     fontFamily: FONT_FAMILY.bold,
     textAlign: 'center',
   },
