@@ -42,7 +42,7 @@ test('a past dose starts with the amount scheduled for its time', async () => {
   await openNewEntry('Dose', [levodopa]);
   await pressControl('Time: 1 hour earlier');
   await pressControl('Time: 1 hour earlier');
-  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1½');
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1.5');
 });
 
 test('a past dose near another is saved after the duplicate question', async () => {

@@ -6,13 +6,23 @@ import { FONT_FAMILY, getFontSize } from '../../constants/typography';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { amountInput, stepAmount } from '../../domain/input/amount';
+import type { MedicationForm } from '../../domain/records/medication';
 import { Field } from './Field';
 import { FieldInput } from './FieldInput';
 import { IconButton } from './IconButton';
 
-interface AmountFieldProps {
+const UNKNOWN_UNIT_HINT = 'A number, such as 2.5, in the unit on your prescription.';
+const INPUT_HINTS: Partial<Record<MedicationForm, string>> = {
+  tablet: 'The number of tablets. Half a tablet is 0.5.',
+  capsule: 'The number of capsules.',
+  patch: 'The number of patches.',
+};
+
+export interface AmountFieldProps {
   label: string;
-  hint?: string;
+  dosageForm: MedicationForm;
+  /** A sentence that follows the hint for `dosageForm`. */
+  extraHint?: string;
   /** The amount as typed. */
   value: string;
   error?: string;
@@ -21,9 +31,19 @@ interface AmountFieldProps {
 }
 
 /** A dose amount that can be typed, or stepped with the buttons on either side. */
-export function AmountField({ label, hint, value, error, onChange, ref }: AmountFieldProps) {
+export function AmountField({
+  label,
+  dosageForm,
+  extraHint,
+  value,
+  error,
+  onChange,
+  ref,
+}: AmountFieldProps) {
   const { feedback } = usePlatform();
   const { textScale } = useTheme();
+  const inputHint = INPUT_HINTS[dosageForm] ?? UNKNOWN_UNIT_HINT;
+  const hint = extraHint ? `${inputHint} ${extraHint}` : inputHint;
 
   function stepValue(direction: 1 | -1) {
     const amount = amountInput.safeParse(value);

@@ -19,7 +19,12 @@ export function FormPhoneField<Values extends FieldValues>(props: FormPhoneField
   const region = usePhoneRegion();
   return (
     <Field>
-      <FormTextField {...props} inputMode="tel" autoComplete="off" />
+      <FormTextField
+        {...props}
+        hint="One number with its area code, and no extension"
+        inputMode="tel"
+        autoComplete="off"
+      />
       <ListRow
         icon="globe-outline"
         title={

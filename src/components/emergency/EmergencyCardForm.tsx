@@ -47,7 +47,7 @@ export function EmergencyCardForm() {
       <BirthDateField control={form.control} />
       <FormTextField
         {...getFieldProps('emergencyNumber')}
-        hint="For example 112, 911, 999 or 119"
+        hint="2 to 6 digits, such as 112, 911, 999 or 119"
         inputMode="numeric"
       />
       <FormTextField

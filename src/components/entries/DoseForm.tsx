@@ -4,7 +4,6 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { useCommandContext } from '../../contexts/AccountContext';
 import { getDefaultAmount } from '../../domain/doses/planDose';
-import { formatAmount } from '../../domain/labels';
 import { listMedicationChoices } from '../../domain/medicationChoices';
 import type { DoseLog } from '../../domain/records/events';
 import type { Refusal } from '../../domain/refusal';
@@ -44,7 +43,7 @@ export function DoseForm({ existing, day }: DoseFormProps) {
       status: existing?.status ?? 'taken',
       takenAt: existing?.takenAt ?? getInitialEventTime(day, clock.now(), clock),
       // `null` follows the schedule until the user enters an amount.
-      amount: existing ? formatAmount(existing.amount) : null,
+      amount: existing ? String(existing.amount) : null,
       note: existing?.note ?? '',
     },
   });
@@ -60,8 +59,7 @@ export function DoseForm({ existing, day }: DoseFormProps) {
   const medication = medications.find(({ id }) => id === medicationId.value);
   const time = getLocalTime(takenAt, clock);
   const amount =
-    amountField.value ??
-    (medication ? formatAmount(getDefaultAmount(medication, takenAt, time)) : '');
+    amountField.value ?? (medication ? String(getDefaultAmount(medication, takenAt, time)) : '');
 
   function getRefusalAction({ code }: Refusal, submitAgain: () => Promise<void>) {
     async function logAgain() {
@@ -119,6 +117,7 @@ export function DoseForm({ existing, day }: DoseFormProps) {
       <AmountField
         ref={amountField.ref}
         label="Amount"
+        dosageForm={medication?.form ?? 'other'}
         value={amount}
         error={amountState.error?.message}
         onChange={amountField.onChange}

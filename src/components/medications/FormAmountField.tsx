@@ -1,13 +1,14 @@
 import { useController, type Control } from 'react-hook-form';
 
 import type { MedicationDraft } from '../../domain/medications/draft';
-import { AmountField } from '../common/AmountField';
+import { AmountField, type AmountFieldProps } from '../common/AmountField';
 
-interface FormAmountFieldProps {
+interface FormAmountFieldProps extends Pick<
+  AmountFieldProps,
+  'label' | 'dosageForm' | 'extraHint'
+> {
   control: Control<MedicationDraft>;
   name: 'doseAmount' | `doses.${number}.amount`;
-  label: string;
-  hint?: string;
 }
 
 export function FormAmountField({ control, name, ...props }: FormAmountFieldProps) {

@@ -2,17 +2,10 @@ import { useFieldArray, useWatch, type Control } from 'react-hook-form';
 
 import { usePlatform } from '../../contexts/PlatformContext';
 import { sortByTime, type DoseDraft, type MedicationDraft } from '../../domain/medications/draft';
-import type { MedicationForm } from '../../domain/records/medication';
 import type { ClockTime } from '../../domain/time/calendar';
 import { SwitchRow } from '../common/SwitchRow';
 import { FormAmountField } from './FormAmountField';
 import { TimesField } from './TimesField';
-
-const AMOUNT_HINTS: Partial<Record<MedicationForm, string>> = {
-  tablet: 'Tablets in one dose. Half a tablet is 0.5.',
-  capsule: 'Capsules in one dose.',
-  patch: 'Patches in one dose.',
-};
 
 interface ScheduleFieldsProps {
   control: Control<MedicationDraft>;
@@ -24,7 +17,6 @@ export function ScheduleFields({ control }: ScheduleFieldsProps) {
   const { fields, replace } = useFieldArray({ control, name: 'doses' });
   const [form, doseAmount, doses] = useWatch({ control, name: ['form', 'doseAmount', 'doses'] });
   const hasOwnAmounts = doses.some((dose) => dose.amount !== null);
-  const amountHint = AMOUNT_HINTS[form] ?? 'One dose, in the unit on your prescription.';
   const setDoses = (nextDoses: DoseDraft[]) => replace(sortByTime(nextDoses));
 
   function addTime(time: ClockTime) {
@@ -38,7 +30,8 @@ export function ScheduleFields({ control }: ScheduleFieldsProps) {
         control={control}
         name="doseAmount"
         label="Usual amount"
-        hint={hasOwnAmounts ? 'Only for doses outside the times below.' : amountHint}
+        dosageForm={form}
+        extraHint={hasOwnAmounts ? 'Only for doses outside the times below.' : undefined}
       />
       <TimesField
         times={doses.map((dose) => dose.time)}
@@ -65,6 +58,7 @@ export function ScheduleFields({ control }: ScheduleFieldsProps) {
               control={control}
               name={`doses.${index}.amount`}
               label={`Amount at ${time}`}
+              dosageForm={form}
             />
           ),
       )}

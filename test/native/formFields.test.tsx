@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+
+import { factory } from '../support/createTestPlatform';
+import { pressControl, renderApp } from '../support/renderApp';
+
+const getFieldHint = (label: string) => screen.getByLabelText(label).props.accessibilityHint;
+
+async function openDoseForm(medicationFields) {
+  await renderApp({ records: [factory.buildMedication(medicationFields)] });
+  await pressControl('History', 'tab');
+  await pressControl('Add entry');
+  await pressControl('Dose');
+}
+
+describe('a field states what it accepts before any refusal', () => {
+  test.each([
+    ['Local emergency number', /2 to 6 digits/],
+    ['Hospital phone', /area code.*no extension/],
+  ])('%s', async (label, expectedHint) => {
+    await renderApp();
+    await pressControl('Emergency card');
+    await pressControl('Edit card');
+    expect(getFieldHint(label)).toMatch(expectedHint);
+  });
+
+  test.each([
+    ['tablet', /number of tablets/],
+    ['liquid', /number.*unit on your prescription/],
+  ])('the amount of a logged %s dose', async (form, expectedHint) => {
+    await openDoseForm({ form });
+    expect(getFieldHint('Amount')).toMatch(expectedHint);
+  });
+
+  test.each(['Usual amount', 'Amount at 12:00'])(
+    '%s, when amounts differ by time',
+    async (label) => {
+      const medication = factory.buildMedication({
+        form: 'capsule',
+        scheduledTimes: ['08:00', '12:00'],
+        scheduledAmounts: [2, 1],
+      });
+      await renderApp({ records: [medication] });
+      await pressControl('Health', 'tab');
+      await pressControl(/^Medications/);
+      await pressControl(/^Levodopa/);
+      expect(getFieldHint(label)).toMatch(/number of capsules/);
+    },
+  );
+});
+
+test('the dose form writes a half as a decimal, which its keypad can type', async () => {
+  await openDoseForm({ doseAmount: 0.5 });
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('0.5');
+});
