@@ -108,3 +108,16 @@ test('a message is dragged above another', async ({ app, page }) => {
   await dragElement(page, handles.last(), handles.first());
   await expect(app.getText('1. I am fine')).toBeVisible();
 });
+
+test('the phone field shows a whole number at 320 pt with the largest text', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open({ profile: { textScale: 2 } });
+  await app.tap('Contacts');
+  await app.tap('Add contact');
+  const phoneField = page.getByLabel('Phone number');
+  await phoneField.fill('+44 20 7946 0123');
+  expect(await phoneField.evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
+});

@@ -7,6 +7,9 @@ import { Field } from './Field';
 import { FormTextField } from './FormTextField';
 import { ListRow } from './ListRow';
 
+/** Keeps a whole international number in view on a narrow phone. */
+const MAX_TEXT_SCALE = 1.5;
+
 interface FormPhoneFieldProps<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
@@ -22,6 +25,7 @@ export function FormPhoneField<Values extends FieldValues>(props: FormPhoneField
       <FormTextField
         {...props}
         hint="One number with its area code, and no extension"
+        maxScale={MAX_TEXT_SCALE}
         inputMode="tel"
         autoComplete="off"
       />

@@ -14,14 +14,23 @@ export interface TextFieldProps extends Omit<FieldInputProps, 'style' | 'maxLeng
   value: string;
   /** Longer text is reported, never truncated, so a paste or a dictation loses nothing. */
   limit?: number;
+  /** Limits the text scale of the value. */
+  maxScale?: number;
 }
 
-export function TextField({ label, hint, error, limit, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  hint,
+  error,
+  limit,
+  maxScale = Infinity,
+  ...props
+}: TextFieldProps) {
   const { textScale } = useTheme();
   const length = props.value.trim().length;
   const shownError =
     limit !== undefined && length > limit ? formatLengthError(length, limit) : error;
-  const fontSize = getFontSize('body', textScale);
+  const fontSize = getFontSize('body', Math.min(textScale, maxScale));
   return (
     <Field label={label} hint={hint} error={shownError}>
       <FieldInput
