@@ -1,16 +1,20 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
+import { Icon } from '../../src/components/common/Icon';
 import { factory } from '../support/createTestPlatform';
 import { pressControl, renderApp } from '../support/renderApp';
 
 const getFieldHint = (label: string) => screen.getByLabelText(label).props.accessibilityHint;
 
-async function openDoseForm(medicationFields) {
+async function openDoseForm(medicationFields = {}) {
   await renderApp({ records: [factory.buildMedication(medicationFields)] });
   await pressControl('History', 'tab');
   await pressControl('Add entry');
   await pressControl('Dose');
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('a field states what it accepts before any refusal', () => {
   test.each([
@@ -51,4 +55,13 @@ describe('a field states what it accepts before any refusal', () => {
 test('the dose form writes a half as a decimal, which its keypad can type', async () => {
   await openDoseForm({ doseAmount: 0.5 });
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('0.5');
+});
+
+test('a select field keeps its chevron at the largest text size', async () => {
+  jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({ width: 320, height: 568, scale: 2, fontScale: 2 });
+  await openDoseForm();
+  const button = screen.getByRole('button', { name: 'Medication: Levodopa' });
+  expect(within(button).UNSAFE_getByType(Icon).props.name).toBe('chevron-down');
 });

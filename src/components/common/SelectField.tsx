@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { ChoiceGroup, type ChoiceGroupProps } from './ChoiceGroup';
 import { Field } from './Field';
-import { ListRow } from './ListRow';
+import { SelectButton } from './SelectButton';
 import { Sheet } from './Sheet';
 
 /** Shows the chosen option, and opens the others in a sheet. */
@@ -12,7 +12,7 @@ export function SelectField<Value extends string>({
   ...props
 }: Omit<ChoiceGroupProps<Value>, 'isLabelHidden'>) {
   const [isOpen, setIsOpen] = useState(false);
-  const title = props.options.find((option) => option.value === props.value)?.label ?? 'Choose…';
+  const chosenLabel = props.options.find((option) => option.value === props.value)?.label;
 
   function chooseOption(value: Value) {
     setIsOpen(false);
@@ -21,9 +21,10 @@ export function SelectField<Value extends string>({
 
   return (
     <Field label={props.label} error={error}>
-      <ListRow
-        title={title}
-        aria-label={`${props.label}: ${title}`}
+      <SelectButton
+        fieldLabel={props.label}
+        value={chosenLabel ?? 'Choose…'}
+        icon="chevron-down"
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -8,8 +8,8 @@ import { useToday } from '../../hooks/useNow';
 import { ActionButton } from '../common/ActionButton';
 import { DateField } from '../common/DateField';
 import { Field } from '../common/Field';
+import { SelectButton } from '../common/SelectButton';
 import { Sheet } from '../common/Sheet';
-import { SelectButton } from './SelectButton';
 
 interface DateSheetFieldProps {
   control: Control<MedicationDraft>;

@@ -11,8 +11,8 @@ import type { MedicationDraft } from '../../domain/medications/draft';
 import { MEDICATION_FORMS } from '../../domain/records/medication';
 import { ActionButton } from '../common/ActionButton';
 import { Field } from '../common/Field';
+import { SelectButton } from '../common/SelectButton';
 import { Sheet } from '../common/Sheet';
-import { SelectButton } from './SelectButton';
 
 const LABEL = 'Form';
 /** An iOS wheel row is one line of text plus 20 points, so this size makes it 56 points or more. */

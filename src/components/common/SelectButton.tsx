@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
-import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
-import { Tappable } from '../common/Tappable';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 
 interface SelectButtonProps {
   /** The field's label, which prefixes the accessible name. */
