@@ -65,3 +65,12 @@ test('a select field keeps its chevron at the largest text size', async () => {
   const button = screen.getByRole('button', { name: 'Medication: Levodopa' });
   expect(within(button).UNSAFE_getByType(Icon).props.name).toBe('chevron-down');
 });
+
+test('a refusal of several fields gives their count', async () => {
+  await renderApp();
+  await pressControl('History', 'tab');
+  await pressControl('Add entry');
+  await pressControl('Symptom');
+  await pressControl('Save');
+  expect(await screen.findByText(/check the 2 marked fields/)).toBeOnTheScreen();
+});

@@ -40,6 +40,14 @@ interface FormPageProps<Values extends FieldValues, Saved> {
   children: ReactNode;
 }
 
+/** Gives the count of invalid fields, since the page scrolls only to the first. */
+function formatRefusalSummary({ fieldErrors, message }: Refusal): string {
+  if (!fieldErrors) return message;
+  const errorCount = Object.keys(fieldErrors).length;
+  const subject = errorCount > 1 ? `${errorCount} marked fields` : 'marked field';
+  return `Not saved yet. Please check the ${subject}.`;
+}
+
 export function FormPage<Values extends FieldValues, Saved>({
   title,
   form,
@@ -95,9 +103,7 @@ export function FormPage<Values extends FieldValues, Saved>({
       {refusal && (
         <ScrollView tabIndex={0} style={styles.refusal}>
           <AppText role="alert" tone="gold" bold maxScale={1.3}>
-            {refusal.fieldErrors
-              ? 'Not saved yet. Please check the marked field.'
-              : refusal.message}
+            {formatRefusalSummary(refusal)}
           </AppText>
         </ScrollView>
       )}
