@@ -1,9 +1,9 @@
-import { listLastTakenDoses, listRecentMonths } from '../doses/lastLogged';
+import { listLastTakenDoses } from '../doses/lastLogged';
 import { formatLoggedDose } from '../labels';
 import type { DoseLog } from '../records/events';
 import { MINUTES_PER_DAY, toEpochMinute, type DayKey, type Instant } from '../time/calendar';
 import { formatEventTime } from '../time/eventTime';
-import { formatDay, formatDuration } from '../time/format';
+import { formatDuration } from '../time/format';
 
 interface LastDoseDescription {
   headline: string;
@@ -19,10 +19,8 @@ export function describeLastDose(
 ): LastDoseDescription {
   const lastLogs = listLastTakenDoses(doseLogs);
   const [log] = lastLogs;
-  if (!log) {
-    const [firstMonth] = listRecentMonths(today);
-    return { headline: `No dose logged since ${formatDay(`${firstMonth}-01`)}`, doseLines: [] };
-  }
+  // The headline gives no date, which a paramedic could read as that of the last dose.
+  if (!log) return { headline: 'None logged this month or last month', doseLines: [] };
 
   const time = formatEventTime(log.takenAt, log.offsetMinutes, today);
   // After travel the clock time is that of the old zone, but the elapsed time is still exact.

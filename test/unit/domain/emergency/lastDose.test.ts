@@ -35,6 +35,6 @@ test('gives the true elapsed time for a dose logged in another time zone', () =>
   expect(headline).toBe('11:00 (9 h ago)');
 });
 
-test('names the searched period when it holds no dose', () => {
-  expect(describeDoses().headline).toBe('No dose logged since 1 Apr 2026');
+test('names the searched period, without a date, when it holds no dose', () => {
+  expect(describeDoses().headline).toBe('None logged this month or last month');
 });
