@@ -175,6 +175,13 @@ describe('before the restore', () => {
     expect(screen.getByTestId('card-entry-Allergies')).toHaveTextContent(/Not on this phone yet/);
   });
 
+  test('the waiting form links to the cause of the delay', async () => {
+    await openCardBeforeRestore();
+    await pressControl('Edit card');
+    await pressControl('Open Backup');
+    expect(await screen.findByText('No connection')).toBeOnTheScreen();
+  });
+
   test('the form waits, then opens with the restored card', async () => {
     const { controls } = await openCardBeforeRestore();
     await pressControl('Edit card');

@@ -1,6 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useAccount } from '../../contexts/AccountContext';
 import { useHasReferenceData } from '../../hooks/useHasReferenceData';
 import { EmptyState } from '../common/EmptyState';
 import { StackPage } from '../common/StackPage';
@@ -11,7 +11,7 @@ interface RestoreGuardProps {
 
 /** Mounts a card form only after the restore, so that the form starts from the stored card. */
 export function RestoreGuard({ children }: RestoreGuardProps) {
-  const { sync } = useAccount();
+  const navigation = useNavigation();
   if (useHasReferenceData()) return children;
   return (
     <StackPage title="Emergency card">
@@ -19,7 +19,7 @@ export function RestoreGuard({ children }: RestoreGuardProps) {
         icon="cloud-download-outline"
         title="Waiting for your backup"
         hint="You can make changes once your saved card has reached this phone. That needs an internet connection."
-        action={{ label: 'Try now', onPress: sync.syncNow }}
+        action={{ label: 'Open Backup', onPress: () => navigation.navigate('Backup') }}
       />
     </StackPage>
   );
