@@ -32,7 +32,7 @@ test('acceptance 8: with the address book denied, only a valid typed number is s
   await app.tap('Add contact');
   await app.tap('Choose from address book');
   await app.tap('Deny access');
-  await expect(app.getControl('Open settings')).toBeVisible();
+  await expect(app.getControl('Open phone settings')).toBeVisible();
 
   await page.getByLabel('Name').fill('Helen Ward');
   await page.getByLabel('Phone number').fill('020 7946 012');

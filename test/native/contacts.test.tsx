@@ -67,7 +67,7 @@ describe('address book', () => {
   test('a denied permission replaces the picker with a link to the settings', async () => {
     const { platform } = await openAddressBook(async () => ({ status: 'denied' }));
     expect(screen.queryByText('Choose from address book')).toBeNull();
-    await pressControl('Open settings');
+    await pressControl('Open phone settings');
     expect(platform.system.openAppSettings).toHaveBeenCalled();
   });
 

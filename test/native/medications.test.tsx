@@ -21,6 +21,17 @@ describe('the medication form', () => {
     return app;
   }
 
+  test('is reached from a dose form that has no medication to offer', async () => {
+    await renderApp();
+    await pressControl('History', 'tab');
+    await pressControl('Add entry');
+    await pressControl('Dose');
+    await pressControl('Open Medications');
+    await pressControl('Add medication');
+
+    expect(screen.getByRole('heading', { name: 'Add medication' })).toBeOnTheScreen();
+  });
+
   test('offers reminders after the first schedule is saved', async () => {
     await renderMedications();
     await pressControl('Add medication');

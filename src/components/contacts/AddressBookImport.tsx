@@ -62,7 +62,10 @@ export function AddressBookImport({ onImport }: AddressBookImportProps) {
 
   if (noticeKey === 'denied') {
     return (
-      <Notice text={NOTICES.denied} action={{ label: 'Open settings', onPress: openSettings }} />
+      <Notice
+        text={NOTICES.denied}
+        action={{ label: 'Open phone settings', onPress: openSettings }}
+      />
     );
   }
   return (

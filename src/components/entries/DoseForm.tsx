@@ -78,7 +78,7 @@ export function DoseForm({ existing, day }: DoseFormProps) {
           icon="pill"
           title="Add your medications first"
           hint="A dose belongs to one of your medications."
-          action={{ label: 'Go to Medications', onPress: openMedications }}
+          action={{ label: 'Open Medications', onPress: openMedications }}
         />
       </StackPage>
     );

@@ -94,7 +94,7 @@ export function MedicationEditor({ medication, onSaved }: MedicationEditorProps)
 
   return (
     <FormPage
-      title={medication ? 'Edit medication' : 'New medication'}
+      title={medication ? 'Edit medication' : 'Add medication'}
       form={form}
       onSubmit={saveDraft}
       onSaved={(saved) => {
