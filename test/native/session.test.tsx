@@ -204,11 +204,12 @@ describe('failures', () => {
   }
 
   test('Retry after a failed read opens the diary', async () => {
-    await renderApp({
+    const { platform } = await renderApp({
       beforeLaunch: ({ platform }) =>
-        jest.spyOn(platform.storage, 'getMany').mockRejectedValueOnce(new Error('I/O error')),
+        jest.spyOn(platform.storage, 'getMany').mockRejectedValue(new Error('I/O error')),
     });
     expect(screen.getByText('Your diary could not be opened')).toBeOnTheScreen();
+    platform.storage.getMany.mockRestore();
 
     await pressControl('Retry');
 

@@ -58,12 +58,12 @@ export function createSessionRecord(identity: AccountIdentity): SessionRecord {
   };
 }
 
-/** Reads everything that launch needs before the diary, in one storage call. */
+/** Reads everything that launch needs before the diary, normally in one storage call. */
 export async function readLaunchState(storage: KeyValueStore) {
-  const [sessionText = null, appearanceText = null] = await storage.getMany([
-    SESSION_KEY,
-    APPEARANCE_KEY,
-  ]);
+  const [sessionText = null, appearanceText = null] = await storage
+    .getMany([SESSION_KEY, APPEARANCE_KEY])
+    // One unreadable value fails the batch, and the appearance cache must not block the diary.
+    .catch(() => storage.getMany([SESSION_KEY]));
   return {
     storedSession: parseStoredSession(sessionText),
     appearance: appearanceSchema.parse(parseJson(appearanceText)),

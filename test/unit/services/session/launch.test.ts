@@ -47,7 +47,7 @@ describe('launch', () => {
 
   test('a failed read of the session is an error, not a sign-out', async () => {
     const device = await createSignedInDevice();
-    jest.spyOn(device.platform.storage, 'getMany').mockRejectedValueOnce(new Error('I/O error'));
+    jest.spyOn(device.platform.storage, 'getMany').mockRejectedValue(new Error('I/O error'));
 
     expect(getPhase(await launchSession(device)).status).toBe('read-failed');
   });
@@ -65,8 +65,10 @@ describe('launch', () => {
 
   test('a retry after a failed read opens the diary', async () => {
     const device = await createSignedInDevice();
-    jest.spyOn(device.platform.storage, 'getMany').mockRejectedValueOnce(new Error('I/O error'));
+    const getMany = jest.spyOn(device.platform.storage, 'getMany');
+    getMany.mockRejectedValue(new Error('I/O error'));
     const session = await launchSession(device);
+    getMany.mockRestore();
 
     await loadSession(session);
 
@@ -132,6 +134,17 @@ describe('appearance', () => {
     const nextSession = await launchSession(device);
 
     expect(nextSession.store.getState().appearance).toEqual(LARGE_DARK);
+  });
+
+  test('an unreadable cache does not prevent the diary from opening', async () => {
+    const device = await createSignedInDevice();
+    const { getMany } = device.platform.storage;
+    device.platform.storage.getMany = async (keys) => {
+      if (keys.includes(APPEARANCE_KEY)) throw new Error('I/O error');
+      return getMany(keys);
+    };
+
+    expect(getPhase(await launchSession(device)).status).toBe('signed-in');
   });
 
   test('a damaged cache gives the defaults', async () => {
