@@ -1,7 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { Icon } from '../../src/components/common/Icon';
 import { factory } from '../support/createTestPlatform';
 import { pressControl, renderApp } from '../support/renderApp';
 
@@ -63,7 +62,7 @@ test('a select field keeps its chevron at the largest text size', async () => {
     .mockReturnValue({ width: 320, height: 568, scale: 2, fontScale: 2 });
   await openDoseForm();
   const button = screen.getByRole('button', { name: 'Medication: Levodopa' });
-  expect(within(button).UNSAFE_getByType(Icon).props.name).toBe('chevron-down');
+  expect(within(button).UNSAFE_queryByProps({ name: 'chevron-down' })).not.toBeNull();
 });
 
 test('a refusal of several fields gives their count', async () => {
