@@ -27,8 +27,8 @@ describe('a field states what it accepts before any refusal', () => {
   });
 
   test.each([
-    ['tablet', /number of tablets/],
-    ['liquid', /number.*unit on your prescription/],
+    ['tablet', /number of tablets in one dose/],
+    ['liquid', /One dose as a number.*unit on your prescription/],
   ])('the amount of a logged %s dose', async (form, expectedHint) => {
     await openDoseForm({ form });
     expect(getFieldHint('Amount')).toMatch(expectedHint);
@@ -46,7 +46,7 @@ describe('a field states what it accepts before any refusal', () => {
       await pressControl('Health', 'tab');
       await pressControl(/^Medications/);
       await pressControl(/^Levodopa/);
-      expect(getFieldHint(label)).toMatch(/number of capsules/);
+      expect(getFieldHint(label)).toMatch(/number of capsules in one dose/);
     },
   );
 });

@@ -11,11 +11,11 @@ import { Field } from './Field';
 import { FieldInput } from './FieldInput';
 import { IconButton } from './IconButton';
 
-const UNKNOWN_UNIT_HINT = 'A number, such as 2.5, in the unit on your prescription.';
+const UNKNOWN_UNIT_HINT = 'One dose as a number, such as 2.5, in the unit on your prescription.';
 const INPUT_HINTS: Partial<Record<MedicationForm, string>> = {
-  tablet: 'The number of tablets. Half a tablet is 0.5.',
-  capsule: 'The number of capsules.',
-  patch: 'The number of patches.',
+  tablet: 'The number of tablets in one dose. Half a tablet is 0.5.',
+  capsule: 'The number of capsules in one dose.',
+  patch: 'The number of patches in one dose.',
 };
 
 export interface AmountFieldProps {
