@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { PALETTES } from '../../src/constants/palette';
 import { MEDICAL_NOTICE } from '../../src/domain/labels';
@@ -135,6 +135,18 @@ describe('signing out', () => {
     await pressControl('Sign out');
 
     expect(screen.getByText(/its backup were deleted/)).toBeOnTheScreen();
+  });
+
+  test('withdraws the claim of a backup when the account is deleted meanwhile', async () => {
+    const { server, controls } = await renderSettings();
+    await pressControl('Sign out');
+
+    server.deleteAccount(TEST_USER_ID);
+    act(() => controls.setVisibility('background'));
+    act(() => controls.setVisibility('active'));
+
+    expect(await screen.findByText(/its backup were deleted/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Everything is backed up/)).not.toBeOnTheScreen();
   });
 
   test('offers Retry when the phone could not be cleared', async () => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useSession } from '../../contexts/SessionContext';
 import { formatCount } from '../../domain/labels';
@@ -13,12 +13,21 @@ function SignOutSheet({ onClose }: { onClose: () => void }) {
   const session = useSession();
   const navigation = useNavigation();
   const pendingCount = useSyncState((state) => state.pendingCount);
+  const isAccountDeleted = useSyncState((state) => state.blocker === 'account-deleted');
+
+  // A deleted account has no backup, whatever its pending count.
+  useEffect(() => {
+    if (!isAccountDeleted) return;
+    onClose();
+    navigation.navigate('AccountDeleted');
+  }, [isAccountDeleted, navigation, onClose]);
 
   function openBackup() {
     onClose();
     navigation.navigate('Backup');
   }
 
+  if (isAccountDeleted) return null;
   // A backup can finish while the sheet is open, so both versions put sign-out last.
   if (pendingCount === 0) {
     return (
@@ -47,19 +56,10 @@ function SignOutSheet({ onClose }: { onClose: () => void }) {
 }
 
 export function SignOutButton() {
-  const navigation = useNavigation();
-  const isAccountDeleted = useSyncState((state) => state.blocker === 'account-deleted');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function askForConfirmation() {
-    // A deleted account has no backup, whatever its pending count.
-    if (isAccountDeleted) navigation.navigate('AccountDeleted');
-    else setIsSheetOpen(true);
-  }
-
   return (
     <>
-      <ActionButton icon="log-out-outline" label="Sign out" onPress={askForConfirmation} />
+      <ActionButton icon="log-out-outline" label="Sign out" onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && <SignOutSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
