@@ -1,30 +1,41 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { startTransition, useContext, useEffect, useReducer, useRef } from 'react';
 
 import type { Unsubscribe } from '../types/device';
 
 /**
- * Like `useSyncExternalStore`, but a screen that is not in front ignores changes until it is
- * focused again. Hidden tabs therefore add no work to a log.
+ * Like `useSyncExternalStore`, except that a change renders as a transition, so it never delays a
+ * tap's confirmation. A screen that is not in front ignores changes until it is focused again.
  */
 export function useScreenSnapshot<Value>(
   subscribe: (onChange: () => void) => Unsubscribe,
   getSnapshot: () => Value,
 ): Value {
   const navigation = useContext(NavigationContext);
-  const subscribeWhileFocused = useCallback(
-    (onChange: () => void) => {
-      if (!navigation) return subscribe(onChange);
-      const unsubscribe = subscribe(() => {
-        if (navigation.isFocused()) onChange();
-      });
-      const removeFocusListener = navigation.addListener('focus', onChange);
-      return () => {
-        unsubscribe();
-        removeFocusListener();
-      };
-    },
-    [navigation, subscribe],
-  );
-  return useSyncExternalStore(subscribeWhileFocused, getSnapshot);
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const snapshot = getSnapshot();
+  const isStale = useRef<() => boolean>(null);
+
+  useEffect(() => {
+    isStale.current = () => getSnapshot() !== snapshot;
+    // The source can change between the render and this effect.
+    if (isStale.current()) startTransition(requestRender);
+  });
+
+  useEffect(() => {
+    const unsubscribe = subscribe(() => {
+      const isFocused = navigation?.isFocused() ?? true;
+      if (isFocused && isStale.current?.()) startTransition(requestRender);
+    });
+    // Not a transition, so that a screen never appears with outdated content.
+    const removeFocusListener = navigation?.addListener('focus', () => {
+      if (isStale.current?.()) requestRender();
+    });
+    return () => {
+      unsubscribe();
+      removeFocusListener?.();
+    };
+  }, [navigation, subscribe]);
+
+  return snapshot;
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import { useRecentEvents } from '../../hooks/useRecentEvents';
 import { QueryStatus } from '../common/QueryStatus';
@@ -7,8 +7,7 @@ import { DoseSheet } from './DoseSheet';
 import { MainButton } from './MainButton';
 
 function DoseSheetLoader({ onClose }: { onClose: () => void }) {
-  // Deferred, so that a log closes the sheet without re-rendering it first.
-  const query = useDeferredValue(useRecentEvents());
+  const query = useRecentEvents();
   if (query.status === 'ready') return <DoseSheet events={query.events} onClose={onClose} />;
   // Rendering nothing while loading avoids the flicker of one sheet replacing another.
   if (query.status === 'loading') return null;

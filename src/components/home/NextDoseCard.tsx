@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 
 import { findFeaturedRound } from '../../domain/doses/featuredRound';
 import { findLastTakenDose } from '../../domain/doses/lastLogged';
@@ -56,8 +56,7 @@ const NextDoseContent = memo(function NextDoseContent({ events }: { events: Diar
   );
 });
 
-/** Dose matching is deferred, so that it never delays the confirmation of a log. */
 export function NextDoseCard() {
-  const query = useDeferredValue(useRecentEvents());
+  const query = useRecentEvents();
   return query.status === 'ready' ? <NextDoseContent events={query.events} /> : null;
 }

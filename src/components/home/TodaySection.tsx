@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/layout';
@@ -70,10 +70,10 @@ const TodayDiary = memo(function TodayDiary({ recentEvents, today }: TodayDiaryP
   );
 });
 
-/** Today's off total and timeline. It renders after a log's confirmation, which it must not delay. */
+/** Today's off total and timeline. */
 export function TodaySection() {
   const today = useToday();
-  const query = useDeferredValue(useRecentEvents());
+  const query = useRecentEvents();
   if (query.status !== 'ready') return <QueryStatus query={query} />;
   return <TodayDiary recentEvents={query.events} today={today} />;
 }
