@@ -142,8 +142,8 @@ describe('signing out', () => {
     await pressControl('Sign out');
 
     server.deleteAccount(TEST_USER_ID);
-    act(() => controls.setVisibility('background'));
-    act(() => controls.setVisibility('active'));
+    await act(async () => controls.setVisibility('background'));
+    await act(async () => controls.setVisibility('active'));
 
     expect(await screen.findByText(/its backup were deleted/)).toBeOnTheScreen();
     expect(screen.queryByText(/Everything is backed up/)).not.toBeOnTheScreen();

@@ -52,9 +52,11 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   pressCount += 1;
   const timestamp = performance.now() + pressCount * REPEAT_WINDOW_MS;
   await act(async () => {
-    const nowSpy = jest.spyOn(performance, 'now').mockReturnValue(timestamp);
+    // Not a spy: restoring one erases the preset's own mock, which React's scheduler reads.
+    const { now } = performance;
+    performance.now = () => timestamp;
     fireEvent.press(control);
-    nowSpy.mockRestore();
+    performance.now = now;
   });
 }
 
