@@ -1,3 +1,4 @@
+import { getMatchingRange } from '../adherence/matchDoses';
 import { listPeriodMedications, selectDoseLogs } from '../medications/periodMedications';
 import { listActiveMedications } from '../medications/status';
 import type { DoctorQuestion } from '../records/doctorQuestion';
@@ -5,6 +6,7 @@ import type { EmergencyCard } from '../records/emergencyCard';
 import type { DiaryEvents, DoseLog } from '../records/events';
 import type { Medication } from '../records/medication';
 import type { Profile } from '../records/profile';
+import { sliceEvents } from '../records/sliceEvents';
 import {
   getLocalDay,
   type DayKey,
@@ -88,14 +90,16 @@ export function buildSummary(input: SummaryInput): Summary {
       offAverage: computeOffAverage(offTime, periodRange),
       offEpisodes: selectOffEpisodes(offEpisodes, periodRange),
       adherence: computeAdherence({ medications, events, range: periodRange, now, zone }),
-      symptoms: countSymptoms(events.symptoms, periodRange),
+      symptoms: countSymptoms(sliceEvents(events, periodRange).symptoms, periodRange),
     };
   }
 
   const figures = computeFigures(range);
   const previousRange = shiftRange(range, -1);
-  const days = listSummaryDays(events, offTime, range, now);
-  const doseLogs = selectDoseLogs(events.doseLogs, range);
+  // Dose timing looks up to one day beyond each end of the period.
+  const nearbyEvents = sliceEvents(events, getMatchingRange(range));
+  const days = listSummaryDays(nearbyEvents, offTime, range, now);
+  const doseLogs = selectDoseLogs(nearbyEvents.doseLogs, range);
   const periodMedications = listPeriodMedications(medications, doseLogs, range);
   const medicationChanges = listMedicationChanges(periodMedications, range);
   const timingSelection = resolveTimingSelection(
@@ -115,7 +119,11 @@ export function buildSummary(input: SummaryInput): Summary {
     },
     monthlyAverages: listMonthlyAverages(offTime, range),
     yearlyAverages: listYearlyAverages(offTime, range),
-    doseTiming: computeDoseTiming(figures.offEpisodes, events.doseLogs, timingSelection.selected),
+    doseTiming: computeDoseTiming(
+      figures.offEpisodes,
+      nearbyEvents.doseLogs,
+      timingSelection.selected,
+    ),
     timingSelection,
     takenDoses: doseLogs.filter((log) => log.status === 'taken'),
     currentMedications: listActiveMedications(medications, now, zone),
