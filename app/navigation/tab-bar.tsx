@@ -41,10 +41,17 @@ const TabButton = memo(function TabButton({
   const { palette } = useTheme();
   const icon = TAB_ICONS[name];
   const color = isSelected ? palette.gold : palette.muted;
+
+  /** Lets the tab render and read its records while the finger is still down. */
+  function preloadTab() {
+    if (!isSelected) navigation.preload(name);
+  }
+
   return (
     <Tappable
       role="tab"
       aria-selected={isSelected}
+      onTouchStart={preloadTab}
       onPress={() => navigation.navigate(name)}
       style={styles.tab}
     >

@@ -14,6 +14,8 @@ import { tapFilter } from './tapFilter';
 interface TappableProps extends AccessibilityProps {
   /** Further presses are ignored until a returned promise settles. */
   onPress: () => unknown;
+  /** Called for every touch, including one that is then cancelled or ignored as a tremor. */
+  onTouchStart?: () => void;
   disabled?: boolean;
   repeatWindowMs?: number;
   style?: StyleProp<ViewStyle>;
