@@ -1,8 +1,12 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 
-import { ACTION_TOAST_DURATION_MS, TOAST_DURATION_MS } from '../constants/motion';
-import { createToastStore, type ToastMessage, type ToastStore } from '../stores/toastStore';
+import {
+  createToastStore,
+  dismissAfterTimeout,
+  dismissToast,
+  type ToastMessage,
+  type ToastStore,
+} from '../stores/toastStore';
 import { createRequiredContext } from './createRequiredContext';
 import { usePlatform } from './PlatformContext';
 
@@ -11,6 +15,8 @@ interface Toaster {
   store: ToastStore;
   showSuccess: (text: string, action?: ToastMessage['action']) => void;
   showError: (text: string, action?: ToastMessage['action']) => void;
+  /** Runs the action of the current message, then dismisses that message. */
+  runAction: () => Promise<void>;
   dismiss: () => void;
 }
 
@@ -20,7 +26,6 @@ export { useToaster };
 export function ToasterProvider({ children }: { children: ReactNode }) {
   const { feedback } = usePlatform();
   const [store] = useState(createToastStore);
-  const currentMessage = useStore(store, (state) => state.message);
 
   const toaster = useMemo<Toaster>(() => {
     function showMessage(message: ToastMessage) {
@@ -28,21 +33,22 @@ export function ToasterProvider({ children }: { children: ReactNode }) {
       feedback.vibrate(message.outcome);
       feedback.announce(message.text);
     }
+    async function runAction() {
+      const { message } = store.getState();
+      await message?.action?.onPress();
+      // The action may have replaced the message with its own result.
+      if (store.getState().message === message) dismissToast(store);
+    }
     return {
       store,
       showSuccess: (text, action) => showMessage({ text, action, outcome: 'success' }),
       showError: (text, action) => showMessage({ text, action, outcome: 'error' }),
-      dismiss: () => store.setState({ message: null }),
+      runAction,
+      dismiss: () => dismissToast(store),
     };
   }, [store, feedback]);
 
-  useEffect(() => {
-    // An error stays until the user dismisses it.
-    if (currentMessage?.outcome !== 'success') return;
-    const durationMs = currentMessage.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
-    const timer = setTimeout(toaster.dismiss, durationMs);
-    return () => clearTimeout(timer);
-  }, [currentMessage, toaster]);
+  useEffect(() => dismissAfterTimeout(store), [store]);
 
   return <ToastContext value={toaster}>{children}</ToastContext>;
 }

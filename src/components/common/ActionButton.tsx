@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/layout';
@@ -52,7 +53,7 @@ function getVariantColors(variant: ButtonVariant, palette: Palette) {
   }
 }
 
-export function ActionButton({
+export const ActionButton = memo(function ActionButton({
   label,
   onPress,
   variant = 'secondary',
@@ -80,7 +81,7 @@ export function ActionButton({
       </AppText>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -9,42 +9,36 @@ import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-/** Floats over the bottom of its parent, so nothing moves when it appears. */
+/**
+ * Floats over the bottom of its parent, so nothing moves when it appears. It stays mounted while
+ * hidden, because mounting its buttons would delay every confirmation.
+ */
 export function ToastBar({ bottomInset }: { bottomInset: number }) {
   const { palette, isCompact } = useTheme();
   const toaster = useToaster();
   const message = useStore(toaster.store, (state) => state.message);
   const isFocused = useIsScreenFocused();
-  if (!message || !isFocused) return null;
-  const { text, action } = message;
-
-  async function runAction() {
-    await action?.onPress();
-    // The action may have replaced this message with its own result.
-    if (toaster.store.getState().message === message) toaster.dismiss();
-  }
+  if (!isFocused) return null;
+  const action = message?.action;
+  const surface = { backgroundColor: palette.text, bottom: bottomInset + SPACE.sm };
+  const actionStyle = isCompact ? styles.text : styles.action;
 
   return (
-    <View
-      testID="toast"
-      style={[styles.bar, { backgroundColor: palette.text, bottom: bottomInset + SPACE.sm }]}
-    >
+    <View testID="toast" style={[styles.bar, surface, !message && styles.hidden]}>
       <AppText
         bold
         color={palette.page}
         maxScale={1.3}
         style={isCompact && action ? styles.fullWidthText : styles.text}
       >
-        {text}
+        {message?.text}
       </AppText>
-      {action && (
-        <ActionButton
-          variant="primary"
-          label={action.label}
-          onPress={runAction}
-          style={isCompact ? styles.text : styles.action}
-        />
-      )}
+      <ActionButton
+        variant="primary"
+        label={action?.label ?? ''}
+        onPress={toaster.runAction}
+        style={action ? actionStyle : styles.hidden}
+      />
       <IconButton
         icon="close"
         label="Dismiss message"
@@ -68,6 +62,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.lg,
     borderRadius: RADIUS.card,
   },
+  hidden: { display: 'none' },
   text: { flex: 1 },
   fullWidthText: { width: '100%', paddingRight: SPACE.lg },
   action: { minWidth: 96, minHeight: 64, maxWidth: '40%' },
