@@ -1,14 +1,13 @@
-import { useState } from 'react';
-
 import { ActionButton } from '../../src/components/common/ActionButton';
 import { EmptyState } from '../../src/components/common/EmptyState';
 import { StackPage } from '../../src/components/common/StackPage';
+import { useLogSheet } from '../../src/components/common/useLogSheet';
 import { EventList } from '../../src/components/history/EventList';
 import { SymptomSheet } from '../../src/components/symptoms/SymptomSheet';
 
 export function SymptomsScreen() {
-  const [isAdding, setIsAdding] = useState(false);
-  const addAction = { label: 'Add a symptom', onPress: () => setIsAdding(true) };
+  const { sheet, openSheet } = useLogSheet(SymptomSheet);
+  const addAction = { label: 'Add a symptom', onPress: openSheet };
   return (
     <StackPage title="Symptoms" hasOwnScroll>
       <EventList
@@ -25,7 +24,7 @@ export function SymptomsScreen() {
           />
         }
       />
-      {isAdding && <SymptomSheet onClose={() => setIsAdding(false)} />}
+      {sheet}
     </StackPage>
   );
 }

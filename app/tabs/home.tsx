@@ -1,6 +1,5 @@
-import { useCallback, useState } from 'react';
-
 import { RestoreNotice } from '../../src/components/backup/RestoreNotice';
+import { useLogSheet } from '../../src/components/common/useLogSheet';
 import { HomeView } from '../../src/components/home/HomeView';
 import { NewPhoneOffer } from '../../src/components/reminders/NewPhoneOffer';
 import { SymptomSheet } from '../../src/components/symptoms/SymptomSheet';
@@ -14,12 +13,11 @@ const NOTICES = (
 );
 
 export function HomeScreen() {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const openSheet = useCallback(() => setIsSheetOpen(true), []);
+  const { sheet, openSheet } = useLogSheet(SymptomSheet);
   return (
     <>
       <HomeView notice={NOTICES} onLogSymptom={openSheet} />
-      {isSheetOpen && <SymptomSheet onClose={() => setIsSheetOpen(false)} />}
+      {sheet}
     </>
   );
 }

@@ -12,6 +12,10 @@ function renderDiary() {
   return renderApp({ now: '2026-05-04T10:00Z', zone: 'UTC', records: [medication] });
 }
 
+function countSheetWindows() {
+  return screen.UNSAFE_queryAllByType(Platform.OS === 'ios' ? FullWindowOverlay : Modal).length;
+}
+
 test('a reminder question opens above an open sheet, in a window that can stack', async () => {
   const { controls } = await renderDiary();
   await pressControl(/^Took dose/);
@@ -23,8 +27,7 @@ test('a reminder question opens above an open sheet, in a window that can stack'
   );
   await screen.findByText('When did you take it?');
 
-  const windows = screen.UNSAFE_getAllByType(Platform.OS === 'ios' ? FullWindowOverlay : Modal);
-  expect(windows.length).toBe(2);
+  expect(countSheetWindows()).toBe(2);
 });
 
 test('Android’s Back and VoiceOver’s escape gesture close a sheet', async () => {
@@ -35,6 +38,15 @@ test('Android’s Back and VoiceOver’s escape gesture close a sheet', async ()
   fireEvent(await screen.findByText(DOSE_SHEET_TITLE), eventName);
 
   expect(screen.queryAllByText(DOSE_SHEET_TITLE).length).toBe(0);
+});
+
+test('a log removes the window of its sheet, which would block every touch', async () => {
+  await renderDiary();
+  await pressControl(/^Took dose/);
+
+  await pressControl(/^Log Levodopa/);
+
+  expect(countSheetWindows()).toBe(0);
 });
 
 test('the report sheet is closed while the share sheet is open', async () => {

@@ -7,6 +7,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SheetScrim } from './SheetScrim';
 import { SheetWindow } from './SheetWindow';
 import { useSlideTolerance } from './useSlideTolerance';
 
@@ -30,12 +31,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   if (!isFocused) return null;
   return (
     <SheetWindow label={title} onRequestClose={onClose}>
-      <View
-        style={[
-          styles.scrim,
-          { backgroundColor: palette.scrim, paddingTop: insets.top + SPACE.xl },
-        ]}
-      >
+      <SheetScrim>
         <View
           // A flattened view is not its children's native parent, so it gets no escape gesture.
           collapsable={false}
@@ -57,13 +53,12 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             {children}
           </ScrollView>
         </View>
-      </View>
+      </SheetScrim>
     </SheetWindow>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     width: '100%',

@@ -1,8 +1,7 @@
-import { useState } from 'react';
-
 import { useRecentEvents } from '../../hooks/useRecentEvents';
 import { QueryStatus } from '../common/QueryStatus';
 import { Sheet } from '../common/Sheet';
+import { useLogSheet } from '../common/useLogSheet';
 import { DoseSheet } from './DoseSheet';
 import { MainButton } from './MainButton';
 
@@ -19,16 +18,11 @@ function DoseSheetLoader({ onClose }: { onClose: () => void }) {
 }
 
 export function DoseButton() {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { sheet, openSheet } = useLogSheet(DoseSheetLoader);
   return (
     <>
-      <MainButton
-        variant="dose"
-        icon="pill"
-        label="Took dose"
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && <DoseSheetLoader onClose={() => setIsSheetOpen(false)} />}
+      <MainButton variant="dose" icon="pill" label="Took dose" onPress={openSheet} />
+      {sheet}
     </>
   );
 }
