@@ -33,3 +33,13 @@ test('logging, History and the emergency card work by keyboard with reduced moti
   await activateByKeyboard(app, 'Emergency card');
   await expect(app.getText('Penicillin')).toBeVisible();
 });
+
+test('Tab does not enter the tabs behind the front one', async ({ app }) => {
+  await app.open({ records: createSampleRecords(14) });
+  await app.tap('History');
+  await app.tap('Consultation');
+
+  await activateByKeyboard(app, 'Show to doctor');
+
+  await expect(app.getControl('Show to doctor')).toBeHidden();
+});
