@@ -72,6 +72,17 @@ test('the main buttons and a round of four fit an iPhone, clear of Undo', async 
   }
 });
 
+test('Undo leaves the Emergency card button clear at 320 pt and text scale 2', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.open({ profile: { textScale: 2 } });
+  await app.tap('Off started');
+  await expect(app.getControl('Undo')).toBeVisible();
+
+  const toast = await app.page.getByTestId('toast').boundingBox();
+  const { y, height } = await app.getControl('Emergency card').boundingBox();
+  expect(y + height).toBeLessThanOrEqual(toast.y);
+});
+
 for (const { width, textScale } of [
   { width: 390, textScale: 1 },
   { width: 320, textScale: 2 },

@@ -8,8 +8,8 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ToastBar } from './ToastBar';
 import { useSlideTolerance } from './useSlideTolerance';
 
-/** Lets the last control scroll clear of the toast and the home indicator. */
-const BOTTOM_CLEARANCE = 120;
+/** Lets the last control scroll clear of the home indicator, and of a toast in large text. */
+const BOTTOM_CLEARANCE = 168;
 
 /** The content container style of a page's scroll view or list. */
 export const PAGE_CONTENT_STYLE = {

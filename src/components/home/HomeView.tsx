@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/layout';
+import { useTheme } from '../../contexts/ThemeContext';
 import { ActionButton } from '../common/ActionButton';
 import { Page } from '../common/Page';
 import { DoseButton } from './DoseButton';
@@ -22,6 +23,7 @@ interface HomeViewProps {
 /** Holds no state: each part subscribes to what it shows, so a log re-renders only that part. */
 export const HomeView = memo(function HomeView({ notice, onLogSymptom }: HomeViewProps) {
   const navigation = useNavigation();
+  const { isCompact } = useTheme();
   return (
     <Page>
       <View style={styles.mainButtons}>
@@ -32,13 +34,15 @@ export const HomeView = memo(function HomeView({ notice, onLogSymptom }: HomeVie
           <DoseButton />
         </View>
       </View>
-      <OffStatusRow />
+      {!isCompact && <OffStatusRow />}
       <ActionButton
         variant="danger"
         icon="id-card-outline"
         label="Emergency card"
         onPress={() => navigation.navigate('EmergencyCard')}
       />
+      {/* With large text, this row would push the emergency button beneath the toast. */}
+      {isCompact && <OffStatusRow />}
       <ForgottenOffCard />
       <NextDoseCard />
       <View style={styles.secondaryButtons}>
