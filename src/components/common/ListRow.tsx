@@ -30,7 +30,9 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const { palette, isCompact } = useTheme();
-  const surface = { backgroundColor: palette.card, borderColor: palette.cardBorder };
+  // The compact layout has no room for the chevron, so a button's outline marks it as a control.
+  const borderColor = isCompact ? palette.outline : palette.cardBorder;
+  const surface = { backgroundColor: palette.card, borderColor };
   return (
     <Tappable {...props} style={[styles.container, !isCompact && styles.row, surface]}>
       {icon && !isCompact && <Icon name={icon} color={iconColor ?? palette.gold} />}
