@@ -53,7 +53,8 @@ export function formatAmount(amount: number): string {
 /** Formats an amount with its unit: "1½ tablets", or "amount 2.5" where the unit is unknown. */
 export function formatDoseAmount(amount: number, form: MedicationForm): string {
   const units = COUNTED_UNITS[form];
-  return units ? `${formatAmount(amount)} ${amount > 1 ? units[1] : units[0]}` : `amount ${amount}`;
+  if (!units) return `amount ${amount}`;
+  return bindNumbersToUnits(`${formatAmount(amount)} ${amount > 1 ? units[1] : units[0]}`);
 }
 
 /**

@@ -18,7 +18,7 @@ test('lists every medication of the last round', () => {
   );
   expect(description).toEqual({
     headline: '09:50 (2 h 10 min ago)',
-    doseLines: ['Levodopa 100\u00A0mg, 1½ tablets', 'Entacapone, 1 tablet'],
+    doseLines: ['Levodopa 100\u00A0mg, 1½\u00A0tablets', 'Entacapone, 1\u00A0tablet'],
   });
 });
 

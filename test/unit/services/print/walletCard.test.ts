@@ -40,7 +40,7 @@ test('prints every field of the card', () => {
     ...Object.values(textFields),
     '7 March 1950',
     '+44 20 7946 0500',
-    '1 tablet at 06:00, 09:00',
+    '1\u00A0tablet at 06:00, 09:00',
     'Helen Ward (Daughter)',
     '+44 20 7946 0123',
     'Self-recorded, printed 4 May 2026',
@@ -82,8 +82,8 @@ test('a section that spans two panels repeats its heading', () => {
 test('a medication and its times share a panel', () => {
   const entries = Array(12).fill([
     { text: 'Levodopa', style: 'bold' },
-    { text: '1 tablet at 06:00', style: 'regular' },
+    { text: '1\u00A0tablet at 06:00', style: 'regular' },
   ]);
   const panels = layOutPanels([{ heading: 'Current medications', entries }]);
-  expect(panels.map((lines) => lines.at(-1).text)).toEqual(Array(3).fill('1 tablet at 06:00'));
+  expect(panels.map((lines) => lines.at(-1).text)).toEqual(Array(3).fill('1\u00A0tablet at 06:00'));
 });

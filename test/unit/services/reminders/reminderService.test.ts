@@ -48,7 +48,7 @@ describe('preferences', () => {
     const { service, advanceTime } = await openReminderDiary([...DRAFTS, patch]);
     await service.updatePreferences({ showsNames: true });
     expect(advanceTime(4 * HOUR_MS)).toMatchObject([
-      { body: 'Levodopa, 1 tablet\nRotigotine, 1 patch' },
+      { body: 'Levodopa, 1\u00A0tablet\nRotigotine, 1\u00A0patch' },
     ]);
   });
 
