@@ -1,6 +1,5 @@
-import { listRecentMonths } from '../domain/doses/lastLogged';
 import type { EntityRecord } from '../domain/records/entities';
-import { getLocalDay } from '../domain/time/calendar';
+import { getLocalDay, listRecentMonths } from '../domain/time/calendar';
 import type { Clock } from '../types/clock';
 import type { DiaryRepository } from '../types/diary';
 import { planSave, validateRecord } from './changePlanner';

@@ -7,7 +7,7 @@ import {
   type EventEntity,
   type OffPeriod,
 } from './records/events';
-import { getClockTime, getEpochDay, toEpochMinute } from './time/calendar';
+import { getClockTime, getElapsedMinutes, getEpochDay } from './time/calendar';
 import { formatDuration } from './time/format';
 
 export type TimelineEntry = EntityRecord<EventEntity>;
@@ -43,7 +43,7 @@ function describeOffEnd({ startAt, offsetMinutes, endAt, endOffsetMinutes }: Off
   if (endAt === null) return 'Ongoing';
   const endOffset = endOffsetMinutes ?? offsetMinutes;
   const isOvernight = getEpochDay(endAt, endOffset) > getEpochDay(startAt, offsetMinutes);
-  const duration = formatDuration(toEpochMinute(endAt) - toEpochMinute(startAt));
+  const duration = formatDuration(getElapsedMinutes(startAt, endAt));
   return `${duration}, ${isOvernight ? 'overnight ' : ''}until ${getClockTime(endAt, endOffset)}`;
 }
 

@@ -1,4 +1,4 @@
-import { listRecentMonths } from '../domain/doses/lastLogged';
+import { listRecentMonths } from '../domain/time/calendar';
 import { useEvents, type EventsQuery } from './useEvents';
 import { useToday } from './useNow';
 

@@ -180,3 +180,12 @@ test('the screen and the printed report show the same figures for any diary', ()
     }),
     { seed: 6, numRuns: 3, endOnFailure: true },
   ));
+
+test('touching the tab starts reading the year before the finger lifts', async () => {
+  const { platform } = await renderApp({ now: '2026-05-20T12:00Z', zone: 'UTC' });
+  const getMany = jest.spyOn(platform.storage, 'getMany');
+
+  await act(async () => fireEvent(screen.getByRole('tab', { name: 'Consultation' }), 'touchStart'));
+
+  expect(getMany).toHaveBeenCalledWith(expect.arrayContaining([expect.stringMatching(/2026-01$/)]));
+});

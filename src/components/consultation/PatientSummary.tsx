@@ -18,7 +18,7 @@ export const PatientSummary = memo(function PatientSummary({ summary }: SectionP
     <EmptyState
       icon="stats-chart-outline"
       title={SUMMARY_TEXT.noRecords}
-      hint="Choose another period above, or log off periods and doses on Home."
+      hint="Choose another period above, or log doses and off periods on Home."
       action={{
         label: 'Go to Home',
         onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),

@@ -2,15 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
-import {
-  findLastTakenDose,
-  formatLastLogged,
-  listRecentMonths,
-} from '../../domain/doses/lastLogged';
+import { findLastTakenDose, formatLastLogged } from '../../domain/doses/lastLogged';
 import { CARD_LABELS } from '../../domain/emergency/card';
 import { formatMedicationName } from '../../domain/labels';
 import { formatRegimenLines } from '../../domain/medications/regimen';
 import type { Medication } from '../../domain/records/medication';
+import { listRecentMonths } from '../../domain/time/calendar';
 import { useEvents, type EventsQuery } from '../../hooks/useEvents';
 import { useToday } from '../../hooks/useNow';
 import { useSyncState } from '../../hooks/useSyncState';

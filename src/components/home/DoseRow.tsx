@@ -7,11 +7,11 @@ import {
   findLastTakenDose,
   formatLastLogged,
   formatNoRecentLog,
-  listRecentMonths,
 } from '../../domain/doses/lastLogged';
 import { listDayDoses, type PlannedDose } from '../../domain/doses/planDose';
 import { formatDoseAmount, formatMedicationName } from '../../domain/labels';
 import type { Medication } from '../../domain/records/medication';
+import { listRecentMonths } from '../../domain/time/calendar';
 import { useSyncState } from '../../hooks/useSyncState';
 import { hasIncompleteMonth } from '../../services/completeness';
 import { ActionButton } from '../common/ActionButton';

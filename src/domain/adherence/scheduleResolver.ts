@@ -1,6 +1,7 @@
 import { getEventInstant, type DiaryEvent, type DiaryEvents } from '../records/events';
 import {
   DAY_MS,
+  getElapsedMinutes,
   MINUTE_MS,
   MINUTES_PER_DAY,
   resolveLocalTime,
@@ -20,7 +21,7 @@ interface OffsetSpan {
 }
 
 export function hasMatchWindowClosed(scheduledAt: Instant, now: Instant): boolean {
-  return toEpochMinute(now) - toEpochMinute(scheduledAt) > MATCH_WINDOW_MINUTES;
+  return getElapsedMinutes(scheduledAt, now) > MATCH_WINDOW_MINUTES;
 }
 
 /** Queries `zone`, which allocates a Date, once per day except on the day of a transition. */

@@ -3,8 +3,8 @@ import { createFieldRefusal, type Refusal } from '../refusal';
 import {
   getClockTime,
   getDistanceMinutes,
+  getElapsedMinutes,
   MINUTES_PER_DAY,
-  toEpochMinute,
   type Instant,
 } from '../time/calendar';
 import { checkEventTime, getEventReference } from '../time/eventTime';
@@ -14,7 +14,7 @@ const DUPLICATE_WINDOW_MINUTES = 10;
 
 /** Refuses a `takenAt` that is in the future or more than 24 hours before `now`. */
 export function checkRecentDoseTime(takenAt: Instant, now: Instant): Refusal | null {
-  if (toEpochMinute(now) - toEpochMinute(takenAt) > MINUTES_PER_DAY) {
+  if (getElapsedMinutes(takenAt, now) > MINUTES_PER_DAY) {
     const message = 'That is more than 24 hours ago. You can add an older dose in History.';
     return createFieldRefusal('too-old', 'takenAt', message);
   }

@@ -1,14 +1,10 @@
 import type { DoseLog } from '../records/events';
 import type { Medication } from '../records/medication';
-import { addMonths, toEpochMinute, toMonthKey, type DayKey, type MonthKey } from '../time/calendar';
+import { listRecentMonths, toEpochMinute, toMonthKey, type DayKey } from '../time/calendar';
 import { formatEventTime } from '../time/eventTime';
-import { formatDay } from '../time/format';
 
-/** Returns the previous and current months, which are the ones loaded at launch. */
-export function listRecentMonths(today: DayKey): [previous: MonthKey, current: MonthKey] {
-  const currentMonth = toMonthKey(today);
-  return [addMonths(currentMonth, -1), currentMonth];
-}
+/** It gives no date, which could be read as that of the last dose. */
+export const NO_RECENT_DOSE_TEXT = 'None logged this month or last month';
 
 /** Returns the latest log that is not skipped, of `medicationId` or of any medication. */
 export function findLastTakenDose(
@@ -39,8 +35,5 @@ export function formatLastLogged(log: DoseLog, today: DayKey): string {
 /** Only the recent months are searched, so a medication that started earlier may have older logs. */
 export function formatNoRecentLog({ startDate }: Medication, today: DayKey): string {
   const [previousMonth] = listRecentMonths(today);
-  const firstDay = `${previousMonth}-01`;
-  return startDate < firstDay
-    ? `None logged since ${formatDay(firstDay, 'short')}`
-    : 'None logged yet';
+  return toMonthKey(startDate) < previousMonth ? NO_RECENT_DOSE_TEXT : 'None logged yet';
 }

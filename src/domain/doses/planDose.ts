@@ -4,6 +4,7 @@ import type { ScheduledDose } from '../adherence/scheduledDoses';
 import { listRegimenDoses } from '../medications/regimen';
 import type { Medication, Regimen } from '../records/medication';
 import {
+  getElapsedMinutes,
   getLocalTime,
   MINUTES_PER_DAY,
   toEpochMinute,
@@ -23,7 +24,7 @@ export interface PlannedDose {
 }
 
 export function hasMatchWindowOpened(scheduledAt: Instant, now: Instant): boolean {
-  return toEpochMinute(scheduledAt) - toEpochMinute(now) <= MATCH_WINDOW_MINUTES;
+  return getElapsedMinutes(now, scheduledAt) <= MATCH_WINDOW_MINUTES;
 }
 
 /** Returns the round that doses taken at `takenAt` belong to, or `null` between rounds. */

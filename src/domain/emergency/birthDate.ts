@@ -1,6 +1,7 @@
 import moment from 'moment';
 import { z } from 'zod';
 
+import { normalizeCharacters } from '../input/normalizeCharacters';
 import type { DayKey } from '../time/calendar';
 import { formatDay } from '../time/format';
 
@@ -11,7 +12,7 @@ const DATE_PATTERNS = ['YYYY M D', 'YYYY MMM D', 'YYYY MMMM D'];
 
 const partInput = z
   .string()
-  .overwrite((text) => text.normalize('NFKC').replace(/[\s\p{Cf}]/gu, ''))
+  .overwrite((text) => normalizeCharacters(text).replace(/\s/g, ''))
   .overwrite((text) => text.replace(/^0(?=\d$)/, ''));
 const partsInput = z.object({ day: partInput, month: partInput, year: partInput });
 

@@ -1,7 +1,7 @@
-import { listLastTakenDoses } from '../doses/lastLogged';
+import { listLastTakenDoses, NO_RECENT_DOSE_TEXT } from '../doses/lastLogged';
 import { formatLoggedDose } from '../labels';
 import type { DoseLog } from '../records/events';
-import { MINUTES_PER_DAY, toEpochMinute, type DayKey, type Instant } from '../time/calendar';
+import { getElapsedMinutes, MINUTES_PER_DAY, type DayKey, type Instant } from '../time/calendar';
 import { formatEventTime } from '../time/eventTime';
 import { formatDuration } from '../time/format';
 
@@ -19,12 +19,11 @@ export function describeLastDose(
 ): LastDoseDescription {
   const lastLogs = listLastTakenDoses(doseLogs);
   const [log] = lastLogs;
-  // The headline gives no date, which a paramedic could read as that of the last dose.
-  if (!log) return { headline: 'None logged this month or last month', doseLines: [] };
+  if (!log) return { headline: NO_RECENT_DOSE_TEXT, doseLines: [] };
 
   const time = formatEventTime(log.takenAt, log.offsetMinutes, today);
   // After travel the clock time is that of the old zone, but the elapsed time is still exact.
-  const elapsedMinutes = toEpochMinute(now) - toEpochMinute(log.takenAt);
+  const elapsedMinutes = getElapsedMinutes(log.takenAt, now);
   const isWithinDay = elapsedMinutes > 0 && elapsedMinutes < MINUTES_PER_DAY;
   return {
     headline: isWithinDay ? `${time} (${formatDuration(elapsedMinutes)} ago)` : time,

@@ -2,12 +2,12 @@ import { collectOffDays } from '../off/offTime';
 import { getEventEpochDay, type DiaryEvents } from '../records/events';
 import {
   countDays,
+  getElapsedMinutes,
   getEpochDay,
   getMinuteOfDay,
   MINUTES_PER_DAY,
   toDayKey,
   toEpochDay,
-  toEpochMinute,
   type DayKey,
   type DayRange,
   type Instant,
@@ -77,7 +77,7 @@ export function listSummaryDays(
   }
   for (const period of events.offPeriods.filter(({ endAt }) => endAt === null)) {
     const startMinute = getMinuteOfDay(period.startAt, period.offsetMinutes);
-    const elapsedMinutes = Math.max(0, toEpochMinute(now) - toEpochMinute(period.startAt));
+    const elapsedMinutes = Math.max(0, getElapsedMinutes(period.startAt, now));
     const endMinute = Math.min(MINUTES_PER_DAY, startMinute + elapsedMinutes);
     dayByEpochDay.get(getEventEpochDay(period))?.ongoingSpans.push({ startMinute, endMinute });
   }

@@ -40,9 +40,14 @@ export function toEpochMinute(instant: Instant): number {
   return Math.floor(instant / MINUTE_MS);
 }
 
+/** Returns the whole minutes from `start` to `end`; negative if `end` is earlier. */
+export function getElapsedMinutes(start: Instant, end: Instant): number {
+  return toEpochMinute(end) - toEpochMinute(start);
+}
+
 /** Returns the whole minutes between two instants, in either order. */
 export function getDistanceMinutes(first: Instant, second: Instant): number {
-  return Math.abs(toEpochMinute(first) - toEpochMinute(second));
+  return Math.abs(getElapsedMinutes(second, first));
 }
 
 /** Returns the local day as a count of days since 1970-01-01. */
@@ -95,6 +100,12 @@ export function listMonths(range: DayRange): MonthKey[] {
     months.push(month);
   }
   return months;
+}
+
+/** Returns the previous and current months, which are the ones loaded at launch. */
+export function listRecentMonths(today: DayKey): [previous: MonthKey, current: MonthKey] {
+  const currentMonth = toMonthKey(today);
+  return [addMonths(currentMonth, -1), currentMonth];
 }
 
 export function getMinuteOfDay(instant: Instant, offsetMinutes: number): number {

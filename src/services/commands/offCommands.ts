@@ -4,7 +4,7 @@ import { createOptionalTextInput, parseDraft } from '../../domain/input/draft';
 import type { OffPeriod } from '../../domain/records/events';
 import { TEXT_LIMITS } from '../../domain/records/limits';
 import { createFailure, type Refusal } from '../../domain/refusal';
-import { getClockTime, toEpochMinute, type Instant } from '../../domain/time/calendar';
+import { getClockTime, getElapsedMinutes, type Instant } from '../../domain/time/calendar';
 import { getEventZone } from '../../domain/time/eventTime';
 import { formatDuration } from '../../domain/time/format';
 import { defineCommand, type CommandContext } from './command';
@@ -58,7 +58,7 @@ export const endOffPeriod = defineCommand(async (context, chosenEndAt?: Instant)
     before,
     after: { ...before, endAt, endOffsetMinutes },
   }));
-  const minutes = toEpochMinute(endAt) - toEpochMinute(earliest.startAt);
+  const minutes = getElapsedMinutes(earliest.startAt, endAt);
   const duration = minutes === 0 ? 'under a minute' : formatDuration(minutes);
   return applyOffPeriodChanges(context, changes, `Off period ended after ${duration}`);
 });

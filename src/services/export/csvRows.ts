@@ -1,6 +1,6 @@
 import { joinMedicationName, MEDICATION_FORM_LABELS } from '../../domain/labels';
 import { getEventInstant, type OffPeriod } from '../../domain/records/events';
-import { toDayKey, toEpochMinute } from '../../domain/time/calendar';
+import { getElapsedMinutes, toDayKey } from '../../domain/time/calendar';
 import { formatIsoLocalTime } from '../../domain/time/format';
 import { describeEntry, getEntryEpochDay, type TimelineEntry } from '../../domain/timeline';
 
@@ -34,7 +34,7 @@ function getOffPeriodCells(period: OffPeriod): EntryCells {
   if (endAt === null) return { entry: 'Off period (ongoing)' };
   return {
     entry: 'Off period',
-    durationMinutes: toEpochMinute(endAt) - toEpochMinute(startAt),
+    durationMinutes: getElapsedMinutes(startAt, endAt),
     endTimestamp: formatIsoLocalTime(endAt, endOffsetMinutes ?? offsetMinutes),
   };
 }

@@ -33,7 +33,7 @@ test('lists every dose of the latest minute', () => {
 });
 
 test.each([
-  ['2026-11-30', 'None logged since 1 Dec'],
+  ['2026-11-30', 'None logged this month or last month'],
   ['2026-12-01', 'None logged yet'],
 ])(
   'in January, a medication started on %s with no recent log reads "%s"',
