@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useDeferredValue } from 'react';
 
 import { SessionBanner } from '../../src/components/session/SessionBanner';
+import { useSessionState } from '../../src/hooks/useSessionState';
 import type { TabParams } from '../../src/types/navigation';
 import { ConsultationScreen } from '../tabs/consultation';
 import { ContactsScreen } from '../tabs/contacts';
@@ -13,6 +15,11 @@ import { TabHeader } from './tab-header';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
+  const isCardRequested = useSessionState((state) => state.isCardRequested);
+  // On a launch by the shortcut, the emergency card does not wait for the tabs beneath it.
+  const shouldRender = useDeferredValue(true, !isCardRequested);
+  if (!shouldRender) return null;
+
   return (
     <Tab.Navigator
       tabBar={(props) => (

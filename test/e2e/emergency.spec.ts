@@ -62,6 +62,12 @@ test('the shortcut launches to the card offline, with allergies on the first scr
   await expect(app.getText('Penicillin')).toBeInViewport();
 });
 
+test('Back leads from the shortcut’s card to Home', async ({ app }) => {
+  await app.open({ path: '/#emergency' });
+  await app.tap('Back');
+  await expect(app.getControl('Off started')).toBeVisible();
+});
+
 for (const [width, height, textScale] of [
   [320, 568, 1],
   [320, 568, 2],
