@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/layout';
@@ -41,7 +41,14 @@ function getVariantColors(variant: MainButtonVariant, palette: Palette) {
   }
 }
 
-export function MainButton({ variant, label, hint, icon, children, onPress }: MainButtonProps) {
+export const MainButton = memo(function MainButton({
+  variant,
+  label,
+  hint,
+  icon,
+  children,
+  onPress,
+}: MainButtonProps) {
   const { palette, isCompact } = useTheme();
   const { color, ...surface } = getVariantColors(variant, palette);
   const height = isCompact ? BUTTON_HEIGHTS.compact : BUTTON_HEIGHTS.regular;
@@ -64,7 +71,7 @@ export function MainButton({ variant, label, hint, icon, children, onPress }: Ma
       {children}
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {
