@@ -26,10 +26,16 @@ async function submitWrongCodes(count) {
     await flow.submitCode(deriveWrongCode(code, index));
 }
 
-/** Repeats a request whose transaction was aborted by contention. */
-async function submitUntilProcessed(guess) {
-  const response = await flow.submitCode(guess);
-  return response.status === 503 ? submitUntilProcessed(guess) : response;
+/**
+ * Submits all of `guesses` at once, then repeats one at a time those that contention aborted. The
+ * emulator can abort every contender, so concurrent repeats might never finish.
+ */
+async function submitConcurrently(guesses) {
+  const responses = await Promise.all(guesses.map((guess) => flow.submitCode(guess)));
+  for (const [index, { status }] of responses.entries()) {
+    if (status === 503) responses[index] = await flow.submitCode(guesses[index]);
+  }
+  return responses;
 }
 
 describe('the mailed code', () => {
@@ -63,7 +69,7 @@ describe('the mailed code', () => {
 
   test('is compared with five of 50 concurrent guesses', async () => {
     const guesses = Array.from({ length: 50 }, (_, index) => deriveWrongCode(code, index));
-    const responses = await Promise.all(guesses.map(submitUntilProcessed));
+    const responses = await submitConcurrently(guesses);
     const remainingTries = responses.flatMap(
       ({ body }) => /You have (\d) tr/.exec(body)?.[1] ?? [],
     );
