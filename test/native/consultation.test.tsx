@@ -98,6 +98,23 @@ test('deselecting a medication removes its doses from dose timing', async () => 
   expect(screen.getByTestId('dose-to-off-start')).toHaveTextContent(/0 off periods;/);
 });
 
+test('a second toggle keeps the first, even before the screen shows it', async () => {
+  const entacapone = factory.buildMedication({ name: 'Entacapone' });
+  await openConsultation({ records: [...RECORDS, entacapone] });
+  await pressControl('Dose timing');
+  await pressControl('Choose medications');
+
+  // Nothing renders until `act` ends.
+  await act(async () => {
+    for (const control of screen.getAllByRole('switch')) {
+      fireEvent.press(control);
+      await new Promise(setImmediate);
+    }
+  });
+
+  expect(screen.getAllByRole('switch', { checked: false }).length).toBe(2);
+});
+
 test('Show to doctor keeps the screen awake until it closes', async () => {
   const releaseScreen = jest.fn();
   await openConsultation({ platform: { system: { keepScreenAwake: () => releaseScreen } } });

@@ -3,7 +3,10 @@ import { useState } from 'react';
 import { useCommandContext } from '../../contexts/AccountContext';
 import { formatMedicationName } from '../../domain/labels';
 import { getMedicationStatus } from '../../domain/medications/status';
-import { toggleTimingMedication } from '../../domain/summary/timingSelection';
+import {
+  resolveTimingSelection,
+  toggleTimingMedication,
+} from '../../domain/summary/timingSelection';
 import { SUMMARY_TEXT } from '../../domain/summary/wording';
 import { updateProfile } from '../../services/commands/profileCommands';
 import { ActionButton } from '../common/ActionButton';
@@ -23,7 +26,10 @@ export function TimingMedicationsSheet({ summary, onClose }: TimingMedicationsSh
   const { available, selected } = summary.timingSelection;
 
   async function toggleMedication(medicationId: string) {
-    const timingMedicationIds = toggleTimingMedication(summary.timingSelection, medicationId);
+    // `summary` may not include the previous toggle yet.
+    const storedIds = context.repository.store.getState().profile?.timingMedicationIds ?? null;
+    const selection = resolveTimingSelection(available, storedIds);
+    const timingMedicationIds = toggleTimingMedication(selection, medicationId);
     const result = await updateProfile(context, { timingMedicationIds });
     setError(result.ok ? null : result.refusal.message);
   }

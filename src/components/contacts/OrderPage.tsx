@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 
@@ -39,7 +39,8 @@ export function OrderPage({ title, hint, items: storedItems, onReorder }: OrderP
     const reorderedItems = reorderItems(items, fromIndex, toIndex);
     setPendingItems(reorderedItems);
     const result = await onReorder(reorderedItems.map(({ id }) => id));
-    setPendingItems(null);
+    // `storedItems` arrives in a transition, and both changes must commit together.
+    startTransition(() => setPendingItems(null));
     if (!result.ok) return toaster.showError(result.refusal.message);
     feedback.vibrate('success');
     feedback.announce(`Moved to position ${toIndex + 1} of ${items.length}`);
