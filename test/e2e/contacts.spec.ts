@@ -16,6 +16,8 @@ function buildContacts({ buildContact }) {
 /** Uses the mouse, because Chromium claims a moving touch for scrolling and cancels its pointer. */
 async function dragElement(page: Page, source: Locator, target: Locator) {
   await source.hover();
+  // After a touch, React Native Web ignores the mouse until its next release.
+  await page.mouse.up();
   const { x, y, width, height } = await target.boundingBox();
   await page.mouse.down();
   await page.waitForTimeout(HOLD_DURATION_MS);
