@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 
 import { useCommandContext } from '../../contexts/AccountContext';
 import type { Round } from '../../domain/adherence/rounds';
@@ -27,7 +27,7 @@ interface DoseSheetProps {
 }
 
 /** Every step returns a `Sheet` as its root, so one native window stays open throughout. */
-export const DoseSheet = memo(function DoseSheet({ events, onClose }: DoseSheetProps) {
+export function DoseSheet({ events, onClose }: DoseSheetProps) {
   const context = useCommandContext();
   const { clock } = context;
   const schedule = useDoseSchedule(events);
@@ -116,4 +116,4 @@ export const DoseSheet = memo(function DoseSheet({ events, onClose }: DoseSheetP
       )}
     </Sheet>
   );
-});
+}

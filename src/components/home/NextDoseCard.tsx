@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { findFeaturedRound } from '../../domain/doses/featuredRound';
 import { findLastTakenDose } from '../../domain/doses/lastLogged';
 import type { DiaryEvents } from '../../domain/records/events';
@@ -22,7 +20,7 @@ function LastDoseText({ schedule: { doseLogs, today } }: { schedule: DoseSchedul
   );
 }
 
-const NextDoseContent = memo(function NextDoseContent({ events }: { events: DiaryEvents }) {
+function NextDoseContent({ events }: { events: DiaryEvents }) {
   const schedule = useDoseSchedule(events);
   const featured = findFeaturedRound(schedule.rounds, schedule.now);
   if (featured) {
@@ -54,7 +52,7 @@ const NextDoseContent = memo(function NextDoseContent({ events }: { events: Diar
       <LastDoseText schedule={schedule} />
     </Card>
   );
-});
+}
 
 export function NextDoseCard() {
   const query = useRecentEvents();

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/layout';
@@ -23,7 +22,7 @@ interface TodayDiaryProps {
   today: DayKey;
 }
 
-const TodayDiary = memo(function TodayDiary({ recentEvents, today }: TodayDiaryProps) {
+function TodayDiary({ recentEvents, today }: TodayDiaryProps) {
   const { isCompact } = useTheme();
   const { events, offSegments, offMinutes } = selectDayDiary(recentEvents, today);
   const entries = listTimelineEntries(events);
@@ -68,7 +67,7 @@ const TodayDiary = memo(function TodayDiary({ recentEvents, today }: TodayDiaryP
       ))}
     </View>
   );
-});
+}
 
 /** Today's off total and timeline. */
 export function TodaySection() {
