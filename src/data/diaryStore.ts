@@ -27,16 +27,22 @@ const EMPTY_STATE: DiaryState = {
   months: {},
 };
 
+/** The input of each result of `filterRecords`. A save replaces only the lists that it changes. */
+const inputByResult = new WeakMap<readonly unknown[], readonly unknown[]>();
+
 /** Returns `previous` if the filtered list has the same elements, so that selectors see no change. */
 function filterRecords<Item>(
-  records: readonly Item[] | undefined,
+  records: readonly Item[] = [],
   previous: readonly Item[],
   isVisible: (record: Item) => boolean = () => true,
 ): readonly Item[] {
-  const visible = records?.filter(isVisible) ?? [];
+  if (inputByResult.get(previous) === records) return previous;
+  const visible = records.filter(isVisible);
   const isUnchanged =
     visible.length === previous.length && visible.every((item, index) => item === previous[index]);
-  return isUnchanged ? previous : visible;
+  const result = isUnchanged ? previous : visible;
+  inputByResult.set(result, records);
+  return result;
 }
 
 function isLive(record: StoredRecord): boolean {

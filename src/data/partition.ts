@@ -5,6 +5,7 @@ import {
   type RecordByEntity,
 } from '../domain/records/entities';
 import { EMPTY_EVENTS, getEventInstant, type EventEntity } from '../domain/records/events';
+import { findLowerBound } from '../domain/records/findLowerBound';
 import { getMonthKey } from '../domain/time/calendar';
 
 /** A month ("YYYY-MM"), the name of a reference entity, or `OPEN_OFF_PERIODS`. */
@@ -69,12 +70,24 @@ function isSameVersion(first: StoredRecord, second: StoredRecord): boolean {
   return first.updatedAt === second.updatedAt && JSON.stringify(first) === JSON.stringify(second);
 }
 
+function insertSorted(records: StoredRecord[], record: StoredRecord): void {
+  const index = findLowerBound(records, (other) => compareRecords(other, record) < 0);
+  records.splice(index, 0, record);
+}
+
 function applyToRecords(
   name: PartitionName,
   records: readonly StoredRecord[],
   changes: readonly PartitionChange[],
 ): readonly StoredRecord[] {
-  const recordsById = new Map(records.map((record) => [record.id, record]));
+  const changedIds = new Set(changes.map(({ change }) => change.record.id));
+  const recordsById = new Map<string, StoredRecord>();
+  const result: StoredRecord[] = [];
+  for (const record of records) {
+    if (changedIds.has(record.id)) recordsById.set(record.id, record);
+    else result.push(record);
+  }
+
   let hasChanged = false;
   for (const { change, addTo } of changes) {
     const { record } = change;
@@ -87,7 +100,10 @@ function applyToRecords(
       hasChanged = true;
     }
   }
-  return hasChanged ? [...recordsById.values()].sort(compareRecords) : records;
+  if (!hasChanged) return records;
+
+  for (const record of recordsById.values()) insertSorted(result, record);
+  return result;
 }
 
 /** Idempotent, so that a journal can be replayed. Returns `partition` itself if nothing changes. */

@@ -1,17 +1,9 @@
 import { DAY_MS, toEpochDay, type DayRange, type Instant } from '../time/calendar';
 import { getEventInstant, type DiaryEvent, type DiaryEvents } from './events';
+import { findLowerBound } from './findLowerBound';
 
-/** Binary search for the index of the first event at or after `instant`. */
-function findLowerBound(events: readonly DiaryEvent[], instant: Instant): number {
-  let low = 0;
-  let high = events.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    const event = events[middle];
-    if (event && getEventInstant(event) < instant) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+function countEventsBefore(events: readonly DiaryEvent[], instant: Instant): number {
+  return findLowerBound(events, (event) => getEventInstant(event) < instant);
 }
 
 /**
@@ -23,7 +15,10 @@ export function sliceEvents(events: DiaryEvents, range: DayRange): DiaryEvents {
   const until = (toEpochDay(range.to) + 2) * DAY_MS;
 
   function sliceList<Event extends DiaryEvent>(list: readonly Event[]): Event[] {
-    return list.slice(Math.max(0, findLowerBound(list, from) - 1), findLowerBound(list, until) + 1);
+    return list.slice(
+      Math.max(0, countEventsBefore(list, from) - 1),
+      countEventsBefore(list, until) + 1,
+    );
   }
 
   return {
