@@ -4,13 +4,15 @@ import { listMonths, type DayKey } from '../domain/time/calendar';
 import type { CommandContext } from './commands/command';
 import { loadEvents } from './loadEvents';
 
-/** Lists the rounds of `day` and its adjacent days, from the stored records. */
+/** Lists the stored rounds of `day` and its adjacent days, for `medicationIds` or for all. */
 export async function loadRounds(
   { repository, clock }: CommandContext,
   day: DayKey,
+  medicationIds?: readonly string[],
 ): Promise<Round[]> {
   const range = getRoundsRange(day);
   const events = await loadEvents(repository, listMonths(getMatchingRange(range)));
-  const { medications } = repository.store.getState();
+  const diary = repository.store.getState();
+  const medications = diary.medications.filter(({ id }) => medicationIds?.includes(id) ?? true);
   return listRounds({ medications, events, range, now: clock.now(), zone: clock });
 }

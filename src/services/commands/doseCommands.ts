@@ -64,7 +64,8 @@ export const logDoses = defineCommand(async (context, request: DosesRequest) => 
   const refusal = checkRecentDoseTime(takenAt, clock.now());
   if (refusal) return createFailure(refusal);
 
-  const rounds = await loadRounds(context, getLocalDay(takenAt, clock));
+  const medicationIds = request.doses.map((dose) => dose.medicationId);
+  const rounds = await loadRounds(context, getLocalDay(takenAt, clock), medicationIds);
   const logs: DoseLog[] = [];
   for (const { medicationId, amount } of request.doses) {
     const medication = findMedication(context, medicationId);
@@ -88,11 +89,10 @@ export const logRound = defineCommand(async (context, request: RoundRequest) => 
   const refusal = checkRecentDoseTime(takenAt, now);
   if (refusal) return createFailure(refusal);
 
-  const rounds = await loadRounds(context, day);
+  const rounds = await loadRounds(context, day, medicationIds);
   const logs = rounds
     .filter((round) => round.day === day && round.time === time)
     .flatMap((round) => round.pendingDoses)
-    .filter(({ medication }) => medicationIds?.includes(medication.id) ?? true)
     .map((dose) => {
       // A dose that is marked as skipped afterwards appears in the diary at its scheduled time.
       const loggedAt = status === 'skipped' ? Math.min(takenAt, dose.at) : takenAt;
