@@ -9,36 +9,52 @@ import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+function ToastText() {
+  const { palette, isCompact } = useTheme();
+  const message = useStore(useToaster().store, (state) => state.message);
+  const style = isCompact && message?.action ? styles.fullWidthText : styles.fill;
+
+  return (
+    <AppText bold color={palette.page} maxScale={1.3} style={style}>
+      {message?.text}
+    </AppText>
+  );
+}
+
+function ToastAction() {
+  const { isCompact } = useTheme();
+  const toaster = useToaster();
+  const label = useStore(toaster.store, (state) => state.message?.action?.label);
+
+  // While hidden, the button has its most common label, so that a log does not re-render it.
+  return (
+    <View style={[isCompact ? styles.fill : styles.action, !label && styles.hidden]}>
+      <ActionButton
+        variant="primary"
+        label={label ?? 'Undo'}
+        onPress={toaster.runAction}
+        style={styles.actionButton}
+      />
+    </View>
+  );
+}
+
 /**
  * Floats over the bottom of its parent, so nothing moves when it appears. It stays mounted while
  * hidden, because mounting its buttons would delay every confirmation.
  */
 export function ToastBar({ bottomInset }: { bottomInset: number }) {
-  const { palette, isCompact } = useTheme();
+  const { palette } = useTheme();
   const toaster = useToaster();
-  const message = useStore(toaster.store, (state) => state.message);
+  const hasMessage = useStore(toaster.store, (state) => state.message !== null);
   const isFocused = useIsScreenFocused();
   if (!isFocused) return null;
-  const action = message?.action;
   const surface = { backgroundColor: palette.text, bottom: bottomInset + SPACE.sm };
-  const actionStyle = isCompact ? styles.text : styles.action;
 
   return (
-    <View testID="toast" style={[styles.bar, surface, !message && styles.hidden]}>
-      <AppText
-        bold
-        color={palette.page}
-        maxScale={1.3}
-        style={isCompact && action ? styles.fullWidthText : styles.text}
-      >
-        {message?.text}
-      </AppText>
-      <ActionButton
-        variant="primary"
-        label={action?.label ?? ''}
-        onPress={toaster.runAction}
-        style={action ? actionStyle : styles.hidden}
-      />
+    <View testID="toast" style={[styles.bar, surface, !hasMessage && styles.hidden]}>
+      <ToastText />
+      <ToastAction />
       <IconButton
         icon="close"
         label="Dismiss message"
@@ -63,7 +79,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   hidden: { display: 'none' },
-  text: { flex: 1 },
+  fill: { flex: 1 },
   fullWidthText: { width: '100%', paddingRight: SPACE.lg },
   action: { minWidth: 96, minHeight: 64, maxWidth: '40%' },
+  actionButton: { flexGrow: 1 },
 });
