@@ -3,12 +3,18 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-const DOMAIN_DIRECTORY = path.join(__dirname, '../src/domain');
+/**
+ * These keep top-level requires. An inlined require runs on every call, which is too slow for code
+ * that runs once per record, and a command's dependencies must load with it to be preloaded.
+ */
+const EAGER_DIRECTORIES = ['src/data', 'src/domain', 'src/services/commands'];
 
-/** An inlined require runs on every call, which is too slow for code that runs once per record. */
 function createInlineBlockList() {
-  const fileNames = fs.readdirSync(DOMAIN_DIRECTORY, { recursive: true });
-  return Object.fromEntries(fileNames.map((name) => [path.join(DOMAIN_DIRECTORY, name), true]));
+  const filePaths = EAGER_DIRECTORIES.flatMap((relativePath) => {
+    const directory = path.join(__dirname, '..', relativePath);
+    return fs.readdirSync(directory, { recursive: true }).map((name) => path.join(directory, name));
+  });
+  return Object.fromEntries(filePaths.map((filePath) => [filePath, true]));
 }
 
 /**

@@ -15,6 +15,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// React Native defines these globals, but its Jest preset does not.
+Object.assign(globalThis, {
+  requestIdleCallback: (callback) => setTimeout(callback),
+  cancelIdleCallback: (callbackId) => clearTimeout(callbackId),
+});
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // The preset's font scale of 2 would render every test at the largest text size.
