@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useReducer, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useAccount } from '../contexts/AccountContext';
@@ -18,11 +18,15 @@ export function useEvents(months: readonly MonthKey[]): EventsQuery {
   const monthEvents = useDiary(useShallow((state) => months.map((month) => state.months[month])));
   const missingKey = months.filter((_month, index) => !monthEvents[index]).join();
   const [failedKey, setFailedKey] = useState<string | null>(null);
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   const hasFailed = failedKey === missingKey;
 
   useEffect(() => {
     if (missingKey === '' || hasFailed) return;
-    repository.loadMonths(missingKey.split(',')).catch(() => setFailedKey(missingKey));
+    // The user is waiting for these records, so their render is not left to a transition.
+    repository
+      .loadMonths(missingKey.split(','))
+      .then(requestRender, () => setFailedKey(missingKey));
   }, [repository, missingKey, hasFailed]);
 
   return useMemo(() => {
