@@ -15,18 +15,19 @@ async function isTokenRevoked(auth: AccountServices['auth'], token: CallerToken)
   return user.disabled || token.auth_time * 1000 < validSince;
 }
 
+/** Replaces `error`, which the callable framework would log together with its message. */
+function throwUnavailable(error: unknown): never {
+  logFailure('Account deletion', error);
+  throw new HttpsError('unavailable', 'The deletion is incomplete. Repeat the call.');
+}
+
 /** The callable framework verifies the token's signature and expiry, but not its revocation. */
 export async function handleDeleteAccount(
   services: AccountServices,
   token: CallerToken | undefined,
 ): Promise<void> {
-  if (!token || (await isTokenRevoked(services.auth, token))) {
+  if (!token || (await isTokenRevoked(services.auth, token).catch(throwUnavailable))) {
     throw new HttpsError('unauthenticated', 'The ID token is missing or revoked.');
   }
-  try {
-    await eraseAccount(services, token.uid);
-  } catch (error) {
-    logFailure('Account deletion', error);
-    throw new HttpsError('unavailable', 'The deletion is incomplete. Repeat the call.');
-  }
+  await eraseAccount(services, token.uid).catch(throwUnavailable);
 }

@@ -127,6 +127,14 @@ test('a revoked token cannot delete the account', async () => {
   await expect(callHandler(authTimeMs)).rejects.toMatchObject({ code: 'unauthenticated' });
 });
 
+test('a failed revocation check hides its cause from the callable framework', async () => {
+  jest.spyOn(adminAuth, 'getUsers').mockRejectedValueOnce(new Error(`No ${patient.email}`));
+  await expect(callHandler()).rejects.toMatchObject({
+    code: 'unavailable',
+    message: expect.not.stringContaining(patient.email),
+  });
+});
+
 describe('the client', () => {
   test('asks for sign-in when it has no tokens', async () => {
     expect(await requestAccountDeletion(createNodeConnection(), patient.userId)).toBe(
