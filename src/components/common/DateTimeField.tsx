@@ -21,10 +21,9 @@ import {
 import { formatRelativeDay } from '../../domain/time/format';
 import { useToday } from '../../hooks/useNow';
 import { ActionButton } from './ActionButton';
-import { DateField } from './DateField';
+import { DateSheet } from './DateSheet';
 import { Field } from './Field';
 import { IconButton } from './IconButton';
-import { Sheet } from './Sheet';
 import { TimeField } from './TimeField';
 
 interface DateTimeFieldProps {
@@ -53,7 +52,14 @@ export function DateTimeField({
   const dayLabel = formatRelativeDay(day, today);
 
   function setLocalTime(nextDay: DayKey, nextTime: ClockTime) {
+    // Resolving an unchanged time would move it out of the hour that repeats when clocks go back.
+    if (nextDay === day && nextTime === time) return;
     onChange(resolveLocalTime(toEpochDay(nextDay), toMinuteOfDay(nextTime), zone));
+  }
+
+  function chooseDay(nextDay: DayKey) {
+    setLocalTime(nextDay, time);
+    setIsChoosingDay(false);
   }
 
   function changeTime(nextTime: ClockTime, stepMinutes?: number) {
@@ -90,15 +96,13 @@ export function DateTimeField({
       </View>
       <TimeField label={label} isLabelHidden value={time} onChange={changeTime} />
       {isChoosingDay && (
-        <Sheet title="Choose a day" onClose={() => setIsChoosingDay(false)}>
-          <DateField
-            label="Day"
-            isLabelHidden
-            value={day}
-            onChange={(nextDay) => setLocalTime(nextDay, time)}
-          />
-          <ActionButton variant="primary" label="Done" onPress={() => setIsChoosingDay(false)} />
-        </Sheet>
+        <DateSheet
+          title="Choose a day"
+          fieldLabel="Day"
+          initialDay={day}
+          onDone={chooseDay}
+          onClose={() => setIsChoosingDay(false)}
+        />
       )}
     </Field>
   );

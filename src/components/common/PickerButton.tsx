@@ -10,17 +10,40 @@ interface PickerButtonProps extends Pick<SystemPickerProps, 'mode' | 'value' | '
   fieldLabel: string;
 }
 
-/** Opens the platform's date or time picker. */
-export function PickerButton({ fieldLabel, ...pickerProps }: PickerButtonProps) {
+interface PickerSheetProps extends PickerButtonProps {
+  onClose: () => void;
+}
+
+function PickerView(props: Omit<SystemPickerProps, 'colorScheme'>) {
   const { picker } = usePlatform();
   const { colorScheme } = useTheme();
-  const [isOpen, setIsOpen] = useState(false);
-  const closePicker = () => setIsOpen(false);
-  const isDate = pickerProps.mode === 'date';
-  const label = isDate ? 'Use the calendar' : 'Use the clock';
-  const pickerView = (
-    <picker.Component {...pickerProps} colorScheme={colorScheme} onClose={closePicker} />
+  return <picker.Component {...props} colorScheme={colorScheme} />;
+}
+
+/** Makes an inline picker behave like a dialog: Done applies the value shown, and Close cancels. */
+function PickerSheet({ fieldLabel, mode, value, onChange, onClose }: PickerSheetProps) {
+  const [shownValue, setShownValue] = useState(value);
+
+  function confirmValue() {
+    onChange(shownValue);
+    onClose();
+  }
+
+  return (
+    <Sheet title={fieldLabel} onClose={onClose}>
+      <PickerView mode={mode} value={shownValue} onChange={setShownValue} onClose={onClose} />
+      <ActionButton variant="primary" label="Done" onPress={confirmValue} />
+    </Sheet>
   );
+}
+
+/** Opens the platform's date or time picker. */
+export function PickerButton({ fieldLabel, ...props }: PickerButtonProps) {
+  const { presentation } = usePlatform().picker;
+  const [isOpen, setIsOpen] = useState(false);
+  const pickerProps = { ...props, onClose: () => setIsOpen(false) };
+  const isDate = props.mode === 'date';
+  const label = isDate ? 'Use the calendar' : 'Use the clock';
 
   return (
     <>
@@ -30,12 +53,9 @@ export function PickerButton({ fieldLabel, ...pickerProps }: PickerButtonProps) 
         icon={isDate ? 'calendar-outline' : 'time-outline'}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && picker.presentation === 'dialog' && pickerView}
-      {isOpen && picker.presentation === 'inline' && (
-        <Sheet title={fieldLabel} onClose={closePicker}>
-          {pickerView}
-          <ActionButton variant="primary" label="Done" onPress={closePicker} />
-        </Sheet>
+      {isOpen && presentation === 'dialog' && <PickerView {...pickerProps} />}
+      {isOpen && presentation === 'inline' && (
+        <PickerSheet {...pickerProps} fieldLabel={fieldLabel} />
       )}
     </>
   );

@@ -6,10 +6,9 @@ import type { DayKey } from '../../domain/time/calendar';
 import { formatDay } from '../../domain/time/format';
 import { useToday } from '../../hooks/useNow';
 import { ActionButton } from '../common/ActionButton';
-import { DateField } from '../common/DateField';
+import { DateSheet } from '../common/DateSheet';
 import { Field } from '../common/Field';
 import { SelectButton } from '../common/SelectButton';
-import { Sheet } from '../common/Sheet';
 
 interface DateSheetFieldProps {
   control: Control<MedicationDraft>;
@@ -30,11 +29,11 @@ export function DateSheetField({
 }: DateSheetFieldProps) {
   const { field, fieldState } = useController({ control, name });
   const today = useToday();
-  const [editedDay, setEditedDay] = useState<DayKey | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
 
   function confirmDay(day: DayKey | null) {
     field.onChange(day);
-    setEditedDay(null);
+    setIsOpen(false);
   }
 
   return (
@@ -43,16 +42,20 @@ export function DateSheetField({
         fieldLabel={label}
         value={field.value === null ? emptyLabel : formatDay(field.value, 'full')}
         icon="calendar-outline"
-        onPress={() => setEditedDay(field.value ?? today)}
+        onPress={() => setIsOpen(true)}
       />
-      {editedDay !== null && (
-        <Sheet title={label} onClose={() => setEditedDay(null)}>
-          <DateField label={label} isLabelHidden value={editedDay} onChange={setEditedDay} />
-          <ActionButton variant="primary" label="Done" onPress={() => confirmDay(editedDay)} />
+      {isOpen && (
+        <DateSheet
+          title={label}
+          fieldLabel={label}
+          initialDay={field.value ?? today}
+          onDone={confirmDay}
+          onClose={() => setIsOpen(false)}
+        >
           {emptyLabel !== '' && (
             <ActionButton label={emptyLabel} onPress={() => confirmDay(null)} />
           )}
-        </Sheet>
+        </DateSheet>
       )}
     </Field>
   );
