@@ -65,7 +65,7 @@ test('a deleted entry leaves the list, and its note leaves the server', async ({
   await app.tap('History');
   await app.tap(/Off period/);
   await app.tap('Delete');
-  await app.tap('Delete off period');
+  await app.tap('Yes, delete');
   await expect(app.getText('No records to show')).toBeVisible();
   await expect
     .poll(() => readServerRecords(userId, 'offPeriods'))

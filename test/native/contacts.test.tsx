@@ -126,7 +126,7 @@ describe('messages', () => {
     await pressControl('Edit Helen');
     await pressControl('Edit message: Please come');
     await pressControl('Delete message');
-    await pressControl('Delete');
+    await pressControl('Yes, delete');
     expect(await screen.findByLabelText(/^Edit message/)).toHaveTextContent(/I am fine/);
   });
 
@@ -144,7 +144,7 @@ describe('contacts', () => {
     await openContacts({ records: [helen] });
     await pressControl('Edit Helen');
     await pressControl('Delete contact');
-    await pressControl('Delete');
+    await pressControl('Yes, delete');
     expect(await screen.findByText('No contacts yet')).toBeOnTheScreen();
   });
 

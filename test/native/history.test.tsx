@@ -83,7 +83,7 @@ test('a "No off time" entry can be deleted', async () => {
   await openHistory([factory.buildNoOffDay('2026-05-02T21:00+01:00')]);
   await pressControl('No off time');
   await pressControl('Delete');
-  await pressControl('Delete entry');
+  await pressControl('Yes, delete');
   expect(await screen.findByText('No records to show')).toBeOnTheScreen();
 });
 

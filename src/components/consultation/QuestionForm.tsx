@@ -6,6 +6,7 @@ import { TEXT_LIMITS } from '../../domain/records/limits';
 import type { QuestionDraft } from '../../domain/summary/questionDraft';
 import { useDiary } from '../../hooks/useDiary';
 import { deleteQuestion, saveQuestion } from '../../services/commands/questionCommands';
+import { createDeletePrompt } from '../common/deletePrompt';
 import { FormPage, type ClosingAction } from '../common/FormPage';
 import { FormTextField } from '../common/FormTextField';
 
@@ -23,9 +24,7 @@ export function QuestionForm({ questionId }: QuestionFormProps) {
   function createDeleteAction(id: string): ClosingAction {
     return {
       label: 'Delete question',
-      question: 'Delete this question?',
-      confirmLabel: 'Delete',
-      isDestructive: true,
+      ...createDeletePrompt('question'),
       run: () => deleteQuestion(context, id),
       successMessage: 'Question deleted',
     };

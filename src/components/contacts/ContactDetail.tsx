@@ -7,6 +7,7 @@ import { deleteContact } from '../../services/commands/contactCommands';
 import { ActionButton } from '../common/ActionButton';
 import { Card } from '../common/Card';
 import { ConfirmedButton } from '../common/ConfirmedButton';
+import { createDeletePrompt } from '../common/deletePrompt';
 import { Notice } from '../common/Notice';
 import { StackPage } from '../common/StackPage';
 import { ContactSummary } from './ContactSummary';
@@ -71,11 +72,9 @@ export function ContactDetail({ contactId }: ContactDetailProps) {
         )}
       </Card>
       <ConfirmedButton
-        isDestructive
         label="Delete contact"
-        question="Delete this contact?"
+        {...createDeletePrompt('contact')}
         message={`${contact.name} and their messages will be removed from Daytide. Your phone's address book stays as it is.`}
-        confirmLabel="Delete"
         onConfirm={confirmDeletion}
       />
     </StackPage>

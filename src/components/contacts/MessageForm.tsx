@@ -5,6 +5,7 @@ import { useToaster } from '../../contexts/ToastContext';
 import { listSuggestedMessages, type MessageDraft } from '../../domain/contacts/messages';
 import { TEXT_LIMITS } from '../../domain/records/limits';
 import { deleteMessage, saveMessage } from '../../services/commands/contactCommands';
+import { createDeletePrompt } from '../common/deletePrompt';
 import { Field } from '../common/Field';
 import { FormPage, type ClosingAction } from '../common/FormPage';
 import { FormTextField } from '../common/FormTextField';
@@ -31,10 +32,8 @@ export function MessageForm({ contactId, messageId }: MessageFormProps) {
 
   function createDeleteAction(id: string): ClosingAction {
     return {
-      isDestructive: true,
       label: 'Delete message',
-      question: 'Delete this message?',
-      confirmLabel: 'Delete',
+      ...createDeletePrompt('message'),
       successMessage: 'Message deleted',
       run: () => deleteMessage(context, contactId, id),
     };

@@ -8,6 +8,7 @@ import { saveSpeechPhrases } from '../../services/commands/emergencyCardCommands
 import { ActionButton } from '../common/ActionButton';
 import { Card } from '../common/Card';
 import { ConfirmedButton } from '../common/ConfirmedButton';
+import { createDeletePrompt } from '../common/deletePrompt';
 import { FormPage, type ClosingAction } from '../common/FormPage';
 import { FormTextField } from '../common/FormTextField';
 import { Notice } from '../common/Notice';
@@ -50,10 +51,8 @@ export function PhrasesForm() {
           />
           {fields.length > 1 && (
             <ConfirmedButton
-              isDestructive
               label={`Delete phrase ${index + 1}`}
-              question="Delete this phrase?"
-              confirmLabel="Delete"
+              {...createDeletePrompt('phrase')}
               onConfirm={() => remove(index)}
             />
           )}

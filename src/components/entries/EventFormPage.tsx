@@ -8,6 +8,7 @@ import type { TimelineEntry } from '../../domain/timeline';
 import { useLogFeedback } from '../../hooks/useLogFeedback';
 import { deleteEvents } from '../../services/commands/eventCommands';
 import type { LogReceipt } from '../../services/commands/logReceipt';
+import { createDeletePrompt } from '../common/deletePrompt';
 import { FormPage, type ClosingAction } from '../common/FormPage';
 import { FormTextField } from '../common/FormTextField';
 
@@ -35,10 +36,8 @@ export function EventFormPage<Values extends { note: string }>({
   const noun = eventName.toLowerCase();
   const deleteAction: ClosingAction | undefined = entry && {
     label: 'Delete',
-    question: `Delete this ${noun}?`,
+    ...createDeletePrompt(noun),
     message: 'It will be removed from your history and your figures.',
-    confirmLabel: `Delete ${noun}`,
-    isDestructive: true,
     successMessage: `${eventName} deleted`,
     run: () => deleteEvents(context, [entry]),
   };

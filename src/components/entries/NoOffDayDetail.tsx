@@ -9,6 +9,7 @@ import { deleteEvents } from '../../services/commands/eventCommands';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ConfirmedButton } from '../common/ConfirmedButton';
+import { createDeletePrompt } from '../common/deletePrompt';
 import { StackPage } from '../common/StackPage';
 
 export function NoOffDayDetail({ record }: { record: NoOffDay }) {
@@ -30,13 +31,7 @@ export function NoOffDayDetail({ record }: { record: NoOffDay }) {
           You recorded that this day had no off time. It counts as a logged day in your averages.
         </AppText>
       </Card>
-      <ConfirmedButton
-        label="Delete"
-        question="Delete this entry?"
-        confirmLabel="Delete entry"
-        isDestructive
-        onConfirm={deleteEntry}
-      />
+      <ConfirmedButton label="Delete" {...createDeletePrompt('entry')} onConfirm={deleteEntry} />
     </StackPage>
   );
 }

@@ -19,6 +19,7 @@ import {
   stopMedication,
 } from '../../services/commands/medicationCommands';
 import { getChangedValues } from '../common/changedValues';
+import { createDeletePrompt } from '../common/deletePrompt';
 import { FormPage, type ClosingAction } from '../common/FormPage';
 import { FormTextField } from '../common/FormTextField';
 import { Notice } from '../common/Notice';
@@ -44,9 +45,8 @@ const RESUME_TEXTS = {
 
 const DELETE_TEXTS = {
   label: 'Delete',
-  question: 'Delete this medication?',
+  ...createDeletePrompt('medication'),
   message: 'It leaves your list for good. The doses you logged stay in History.',
-  confirmLabel: 'Yes, delete',
   successMessage: 'Medication deleted',
 };
 
@@ -89,7 +89,7 @@ export function MedicationEditor({ medication, onSaved }: MedicationEditorProps)
 
   const closingActions: ClosingAction[] | undefined = medication && [
     { ...(isStopped ? RESUME_TEXTS : STOP_TEXTS), run: () => toggleStopped(medication.id) },
-    { ...DELETE_TEXTS, isDestructive: true, run: () => deleteMedication(context, medication.id) },
+    { ...DELETE_TEXTS, run: () => deleteMedication(context, medication.id) },
   ];
 
   return (
