@@ -25,7 +25,9 @@ export async function openDeviceCopy(storage: KeyValueStore, userId: string) {
   const values = createValueStore(storage, userId);
   const checkpointMutex = new Mutex();
   const journal = await openJournal(values);
-  const pullState = await openPullState(values, checkpointMutex);
+  const pullState = await openPullState(values, checkpointMutex, {
+    needsRestore: journal.wasDamaged,
+  });
   const outbox = createOutbox(values, journal);
   const cache = createPartitionCache({
     values,

@@ -38,7 +38,7 @@ type JournalState = z.infer<typeof journalStateSchema>;
 const EMPTY_STATE: JournalState = { entries: [], segments: [], damagedPartitions: [] };
 
 /** Finds the outbox segments by key. A full restore replaces the lost `damagedPartitions`. */
-async function rebuildState(values: ValueStore, damagedText: string): Promise<JournalState> {
+async function rebuildState(values: ValueStore): Promise<JournalState> {
   const suffixes = await values.listSuffixes(SEGMENT_KEY_PREFIX);
   const indexes = suffixes.map(Number).filter(Number.isInteger);
   const state: JournalState = { ...EMPTY_STATE, segments: [] };
@@ -46,22 +46,36 @@ async function rebuildState(values: ValueStore, damagedText: string): Promise<Jo
     const segment = await readSegment(values, index);
     state.segments.push(summarizeSegment(index, segment.status === 'intact' ? segment.data : []));
   }
-  await values.quarantine(JOURNAL_KEY, damagedText);
-  await values.remove(PULL_STATE_KEY);
-  await values.write(JOURNAL_KEY, state);
   return state;
-}
-
-async function readState(values: ValueStore): Promise<JournalState> {
-  const result = await values.read(JOURNAL_KEY, (data) => journalStateSchema.parse(data));
-  if (result.status === 'damaged') return rebuildState(values, result.text);
-  return result.status === 'intact' ? result.data : EMPTY_STATE;
 }
 
 /** The write-ahead log and head of the outbox: one small value whose write commits a change. */
 export async function openJournal(values: ValueStore) {
-  let state = await readState(values);
+  const result = await values.read(JOURNAL_KEY, (data) => journalStateSchema.parse(data));
+  const wasDamaged = result.status === 'damaged';
+  let state = result.status === 'intact' ? result.data : EMPTY_STATE;
+  /** The stored text, while it is damaged and not yet quarantined. */
+  let damagedText = wasDamaged ? result.text : null;
   let hasFailedWrite = false;
+
+  async function write(patch: Partial<JournalState>): Promise<void> {
+    const nextState = { ...state, ...patch };
+    hasFailedWrite = true;
+    if (damagedText !== null) {
+      await values.quarantine(JOURNAL_KEY, damagedText);
+      await values.remove(PULL_STATE_KEY);
+      damagedText = null;
+    }
+    await values.write(JOURNAL_KEY, nextState);
+    hasFailedWrite = false;
+    state = nextState;
+  }
+
+  if (wasDamaged) {
+    state = await rebuildState(values);
+    // The emergency card must open on a full disk. The next write completes the repair.
+    await write({}).catch(() => undefined);
+  }
 
   return {
     /** Held from reading the state until `write` has resolved. */
@@ -69,13 +83,8 @@ export async function openJournal(values: ValueStore) {
     getState: () => state,
     /** A write that reported failure may still have reached storage, until the next one does. */
     hasFailedWrite: () => hasFailedWrite,
-    async write(patch: Partial<JournalState>): Promise<void> {
-      const nextState = { ...state, ...patch };
-      hasFailedWrite = true;
-      await values.write(JOURNAL_KEY, nextState);
-      hasFailedWrite = false;
-      state = nextState;
-    },
+    wasDamaged,
+    write,
   };
 }
 

@@ -21,7 +21,8 @@ export async function migrateDeviceCopy(
   // Every launch migrates, so a damaged number was most likely the current one. Rejecting would
   // make the emergency card unreachable at every launch.
   if (text === null || !/^[1-9]\d*$/.test(text)) {
-    await writeFormat(currentFormat);
+    // On a full disk the next launch repeats this write.
+    await writeFormat(currentFormat).catch(() => undefined);
     return 'current';
   }
 

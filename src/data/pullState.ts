@@ -52,10 +52,19 @@ const INITIAL_STATE: PullState = {
   isAccountDeleted: false,
 };
 
-/** An absent or damaged state starts a full restore, which keeps every newer local record. */
-export async function openPullState(values: ValueStore, writeMutex: Mutex) {
+/**
+ * `needsRestore`, or an absent or damaged state, starts a full restore, which keeps every newer
+ * local record.
+ */
+export async function openPullState(
+  values: ValueStore,
+  writeMutex: Mutex,
+  { needsRestore }: { needsRestore: boolean },
+) {
   const result = await values.read(PULL_STATE_KEY, (data) => pullStateSchema.parse(data));
-  const store = createStore(() => (result.status === 'intact' ? result.data : INITIAL_STATE));
+  const store = createStore(() =>
+    result.status === 'intact' && !needsRestore ? result.data : INITIAL_STATE,
+  );
 
   /** Persists the fields that `getPatch` returns, then publishes them. */
   function update(getPatch: (state: PullState) => Partial<PullState>): Promise<void> {

@@ -12,7 +12,13 @@ import {
 const truncateText = (text: string) => text.slice(0, -10);
 
 /** Saves `changes`, syncs if `isOnline`, damages the value under `key`, and relaunches. */
-async function launchDamagedPhone({ changes, key, isOnline = true, damageText = truncateText }) {
+async function launchDamagedPhone({
+  changes,
+  key,
+  isOnline = true,
+  isDiskFull = false,
+  damageText = truncateText,
+}) {
   const phone = await launchPhone();
   await phone.sync.syncNow();
   phone.server.setReachable(isOnline);
@@ -25,6 +31,7 @@ async function launchDamagedPhone({ changes, key, isOnline = true, damageText = 
 
   const damagedText = damageText(phone.storage.values.get(KEY_PREFIX + key)!);
   phone.storage.values.set(KEY_PREFIX + key, damagedText);
+  if (isDiskFull) jest.spyOn(phone.storage, 'setMany').mockRejectedValue(new Error('Disk full'));
   return { ...(await launchPhone(phone)), damagedText };
 }
 
@@ -130,3 +137,49 @@ test.each(['outbox/0', 'journal', 'pull'])(
     expect(phone.server.listRecords(USER_ID, 'symptoms')).toEqual([symptom.record]);
   },
 );
+
+describe('on a full disk', () => {
+  const card = factory.buildEmergencyCard({ allergies: 'Penicillin' });
+  const symptom = factory.buildSymptom(NOW);
+  const options = { changes: [card], key: 'journal', isDiskFull: true };
+
+  test.each(['journal', 'format'])('the card is readable after "%s" is damaged', async (key) => {
+    const phone = await launchDamagedPhone({ ...options, key });
+
+    expect(phone.getDiary().emergencyCard?.allergies).toBe('Penicillin');
+  });
+
+  test('a damaged journal starts a full restore', async () => {
+    const phone = await launchDamagedPhone(options);
+
+    expect(phone.getSyncState().restore).not.toBeNull();
+  });
+
+  test('a damaged journal is quarantined by the first save after space is freed', async () => {
+    const phone = await launchDamagedPhone(options);
+    phone.storage.setMany.mockRestore();
+
+    await phone.repository.save([symptom]);
+
+    const quarantined = phone.storage.values.get(`${KEY_PREFIX}damaged/journal/0`)!;
+    expect(JSON.parse(quarantined).data).toBe(phone.damagedText);
+  });
+
+  test('the full restore survives a relaunch after the damaged journal is replaced', async () => {
+    const phone = await launchDamagedPhone(options);
+    phone.storage.setMany.mockRestore();
+    await phone.repository.save([symptom]);
+
+    expect((await launchPhone(phone)).getSyncState().restore).not.toBeNull();
+  });
+
+  test('records queued before the journal was damaged upload after space is freed', async () => {
+    const phone = await launchDamagedPhone({ ...options, changes: [symptom], isOnline: false });
+    phone.storage.setMany.mockRestore();
+    phone.server.setReachable(true);
+
+    await phone.sync.syncNow();
+
+    expect(phone.server.listRecords(USER_ID, 'symptoms')).toEqual([symptom.record]);
+  });
+});
