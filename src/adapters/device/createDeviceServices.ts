@@ -3,7 +3,6 @@ import * as SplashScreen from 'expo-splash-screen';
 
 import type { Platform } from '../../types/platform';
 import { addressBook } from './addressBook';
-import { deviceClock } from './clock';
 import { deviceLock } from './deviceLock';
 import { documents } from './documents/documents';
 import { createEmergencyShortcut } from './emergencyShortcut';
@@ -17,6 +16,7 @@ import { speech } from './speech';
 import { deviceStorage } from './storage';
 import { systemServices } from './system';
 import { telephony } from './telephony';
+import { createZoneTrackingClock } from './zoneTrackingClock';
 
 /**
  * Call once, before the first render. The splash screen then stays up until
@@ -27,7 +27,7 @@ export function createDeviceServices(): Omit<Platform, 'auth' | 'remote'> {
   ignoreFailure(documents.removeTemporaryFiles());
 
   return {
-    clock: deviceClock,
+    clock: createZoneTrackingClock(),
     createId: randomUUID,
     storage: deviceStorage,
     network: createNetworkMonitor(),
