@@ -3,7 +3,7 @@
 import { ENTITIES, type EntityName, type EntityRecord } from '../domain/records/entities';
 import type { Instant } from '../domain/time/calendar';
 import type { JournalEntry } from './journal';
-import { getRecords, listPartitionNames } from './partition';
+import { getRecords, isSameVersion, listPartitionNames } from './partition';
 import type { PartitionCache } from './partitionCache';
 
 type Validation = { isValid: true; change: EntityRecord } | { isValid: false; error: Error };
@@ -39,9 +39,18 @@ function createEntry(
   return { change, addTo, removeFrom, needsUpload };
 }
 
+/** Events are not compared, so that logging serialises no extra record. */
+function isUnchangedReferenceRecord(stored: EntityRecord, { record }: EntityRecord): boolean {
+  return !('originMonth' in record) && isSameVersion(stored.record, record);
+}
+
 /** Stamps a local edit later than the version that it replaces, whatever `now` is. */
 export function planSave(cache: PartitionCache, change: EntityRecord, now: Instant): JournalEntry {
   const stored = findStoredVersion(cache, change);
+  if (stored && isUnchangedReferenceRecord(stored, change)) {
+    // A new stamp would replace an edit on another device that this one has not pulled yet.
+    return createEntry(stored, stored, false);
+  }
   const updatedAt = stored ? Math.max(now, stored.record.updatedAt + 1) : now;
   const stamped = { ...change, record: { ...change.record, updatedAt } } as EntityRecord;
   return createEntry(stamped, stored, true);

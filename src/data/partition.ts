@@ -66,7 +66,7 @@ function compareRecords(first: StoredRecord, second: StoredRecord): number {
   return getSortValue(first) - getSortValue(second) || (first.id < second.id ? -1 : 1);
 }
 
-function isSameVersion(first: StoredRecord, second: StoredRecord): boolean {
+export function isSameVersion(first: StoredRecord, second: StoredRecord): boolean {
   return first.updatedAt === second.updatedAt && JSON.stringify(first) === JSON.stringify(second);
 }
 

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { openHeadlessAccount } from '../../dev/memory/memoryDiary';
 import { createMemoryStorage } from '../../dev/memory/memoryStorage';
 import { createCommandContext, type CommandContext } from '../../src/services/commands/command';
@@ -37,7 +39,12 @@ function auditSaves(
       }));
       world.saveAttempts.push(...attempts);
       await repository.save(changes);
-      for (const attempt of attempts) attempt.isConfirmed = true;
+      for (const attempt of attempts) {
+        // A save of the version already shown confirms no new version.
+        attempt.isConfirmed = !shownRecords.some((shown) =>
+          isDeepStrictEqual(shown, attempt.change.record),
+        );
+      }
     },
   };
 }

@@ -4,7 +4,9 @@ import { useCommandContext } from '../../contexts/AccountContext';
 import { useToaster } from '../../contexts/ToastContext';
 import { listSuggestedMessages, type MessageDraft } from '../../domain/contacts/messages';
 import { TEXT_LIMITS } from '../../domain/records/limits';
+import { createSuccess, type Result } from '../../domain/refusal';
 import { deleteMessage, saveMessage } from '../../services/commands/contactCommands';
+import { getChangedValues } from '../common/changedValues';
 import { createDeletePrompt } from '../common/deletePrompt';
 import { Field } from '../common/Field';
 import { FormPage, type ClosingAction } from '../common/FormPage';
@@ -30,6 +32,12 @@ export function MessageForm({ contactId, messageId }: MessageFormProps) {
     form.clearErrors();
   }
 
+  async function submitDraft(draft: MessageDraft): Promise<Result<unknown>> {
+    // An unchanged draft would revert an edit that another device made while the form was open.
+    if (messageId && !('text' in getChangedValues(form))) return createSuccess(undefined);
+    return saveMessage(context, contactId, draft, messageId);
+  }
+
   function createDeleteAction(id: string): ClosingAction {
     return {
       label: 'Delete message',
@@ -43,7 +51,7 @@ export function MessageForm({ contactId, messageId }: MessageFormProps) {
     <FormPage
       title={messageId ? 'Edit message' : 'Add a message'}
       form={form}
-      onSubmit={(draft) => saveMessage(context, contactId, draft, messageId)}
+      onSubmit={submitDraft}
       onSaved={() => toaster.showSuccess('Message saved')}
       closingActions={messageId ? [createDeleteAction(messageId)] : []}
     >

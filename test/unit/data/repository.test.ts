@@ -1,6 +1,13 @@
 import { createTombstone } from '../../../src/domain/records/entities';
 import { DAY_MS } from '../../../src/domain/time/calendar';
-import { editRecord, factory, KEY_PREFIX, launchPhone, NOW } from '../../support/syncHarness';
+import {
+  editRecord,
+  factory,
+  KEY_PREFIX,
+  launchPhone,
+  NOW,
+  USER_ID,
+} from '../../support/syncHarness';
 
 beforeEach(() => void jest.useFakeTimers());
 
@@ -59,6 +66,21 @@ describe('save', () => {
     await phone.repository.save([editRecord(contact, { name: 'Helen' })]);
 
     expect(phone.getDiary().contacts[0].updatedAt).toBe(Date.parse(NOW) + 1);
+  });
+
+  test("does not replace another phone's concurrent edit with an unchanged record", async () => {
+    const phone = await launchPhone();
+    const card = factory.buildEmergencyCard({ allergies: '' });
+    await phone.repository.save([card]);
+    await phone.sync.syncNow();
+    const remoteEdit = { allergies: 'Latex', updatedAt: phone.clock.now() + 1 };
+    phone.server.seedRecords(USER_ID, [editRecord(card, remoteEdit)]);
+    phone.clock.advance(DAY_MS);
+
+    await phone.repository.save([{ ...card, record: phone.getDiary().emergencyCard }]);
+    await phone.sync.syncNow();
+
+    expect(phone.getDiary().emergencyCard?.allergies).toBe('Latex');
   });
 
   test('keeps the identity of the values that it did not change', async () => {
