@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../src/domain/time/calendar';
 import { LOCK_TIMEOUT_MINUTES } from '../../src/services/session/backgroundTimer';
 import { factory } from '../support/createTestPlatform';
-import { pressControl, renderApp } from '../support/renderApp';
+import { pressControl, renderApp, waitForStoredText } from '../support/renderApp';
 
 const TYPED_ALLERGY = 'Penicillin';
 const HIDDEN = { includeHiddenElements: true };
@@ -143,6 +143,37 @@ describe('a form that was dirty at the lock', () => {
     await pressControl('Switch account');
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+});
+
+describe('an entry that another phone changed before the lock', () => {
+  const startTime = '2026-05-04T09:00+01:00';
+  const ending = { endAt: Date.parse('2026-05-04T09:45+01:00'), endOffsetMinutes: 60 };
+
+  test.each([
+    ['Off period', '09:45', factory.buildOffPeriod(startTime, null), ending],
+    [
+      'Levodopa',
+      '2 tablets',
+      factory.buildDose(factory.buildMedication(), startTime),
+      { amount: 2 },
+    ],
+    ['Tremor', 'Severity 5', factory.buildSymptom(startTime), { severity: 5 }],
+  ])('%s keeps "%s" when its note is saved', async (title, expectedText, entry, pulledFields) => {
+    const app = await renderUnlockedApp([entry]);
+    await pressControl(new RegExp(title));
+    await typeText('Note (optional)', 'In the shop');
+    const updatedAt = entry.record.updatedAt + 1;
+    const record = { ...entry.record, ...pulledFields, updatedAt };
+    app.server.seedRecords(record.userId, [{ ...entry, record }]);
+    await suspendApp(app, 1);
+    await waitForStoredText(app.platform, `"updatedAt":${updatedAt}`);
+    await lockAndUnlockApp(app);
+
+    await pressControl('Save');
+
+    const row = await screen.findByRole('button', { name: /In the shop/ });
+    expect(row).toHaveTextContent(expectedText, { exact: false });
   });
 });
 

@@ -39,6 +39,7 @@ export function DoseForm({ existing, day }: DoseFormProps) {
   const isDuplicateConfirmed = useRef(false);
   const form = useForm({
     defaultValues: {
+      existing,
       medicationId: choices[0]?.value ?? '',
       status: existing?.status ?? 'taken',
       takenAt: existing?.takenAt ?? getInitialEventTime(day, clock.now(), clock),
@@ -90,12 +91,7 @@ export function DoseForm({ existing, day }: DoseFormProps) {
       form={form}
       getRefusalAction={getRefusalAction}
       onSubmit={(values) =>
-        saveDoseLog(context, {
-          ...values,
-          amount,
-          existing,
-          allowDuplicate: isDuplicateConfirmed.current,
-        })
+        saveDoseLog(context, { ...values, amount, allowDuplicate: isDuplicateConfirmed.current })
       }
     >
       <SelectField

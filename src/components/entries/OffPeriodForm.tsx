@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { useCommandContext } from '../../contexts/AccountContext';
 import { MAX_OFF_PERIOD_MS, type OffPeriod } from '../../domain/records/events';
@@ -22,6 +22,7 @@ function getInitialValues(existing: OffPeriod | undefined, initialTime: Instant)
   const startAt = existing?.startAt ?? initialTime - INITIAL_DURATION_MS;
   const isForgotten = initialTime - startAt > MAX_OFF_PERIOD_MS;
   return {
+    existing,
     startAt,
     endAt: existing?.endAt ?? (isForgotten ? startAt + INITIAL_DURATION_MS : initialTime),
     isOngoing: existing?.endAt === null,
@@ -35,6 +36,7 @@ export function OffPeriodForm({ existing, day }: OffPeriodFormProps) {
   const initialTime = getInitialEventTime(day, context.clock.now(), context.clock);
   const form = useForm({ defaultValues: getInitialValues(existing, initialTime) });
   const { field: ongoingField } = useController({ control: form.control, name: 'isOngoing' });
+  const wasOngoing = useWatch({ control: form.control, name: 'existing' })?.endAt === null;
 
   function getRefusalAction({ conflict }: Refusal) {
     const openConflict = () =>
@@ -49,11 +51,11 @@ export function OffPeriodForm({ existing, day }: OffPeriodFormProps) {
       form={form}
       getRefusalAction={getRefusalAction}
       onSubmit={({ isOngoing, endAt, ...values }) =>
-        saveOffPeriod(context, { ...values, existing, endAt: isOngoing ? null : endAt })
+        saveOffPeriod(context, { ...values, endAt: isOngoing ? null : endAt })
       }
     >
       <EventTimeField control={form.control} name="startAt" label="Started" existing={existing} />
-      {existing?.endAt === null && (
+      {wasOngoing && (
         <SwitchRow
           label="Still ongoing"
           value={ongoingField.value}

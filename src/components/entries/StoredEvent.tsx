@@ -15,7 +15,10 @@ interface StoredEventProps<Entity extends EventEntity> {
   children: (event: DiaryEvents[Entity][number] | undefined) => ReactNode;
 }
 
-/** Loads the referenced event and holds that copy, so that a pull never resets an open form. */
+/**
+ * Loads the referenced event and holds that copy, so that a pull never resets an open form. An
+ * unlock loads it again, so a form keeps the copy that it opened with in its `existing` value.
+ */
 export function StoredEvent<Entity extends EventEntity>({
   entity,
   reference,

@@ -26,6 +26,7 @@ export function SymptomForm({ existing, day, initialType }: SymptomFormProps) {
   const context = useCommandContext();
   const form = useForm({
     defaultValues: {
+      existing,
       type: existing?.type ?? initialType ?? null,
       otherText: existing?.otherText ?? '',
       severity: existing?.severity ?? null,
@@ -43,7 +44,9 @@ export function SymptomForm({ existing, day, initialType }: SymptomFormProps) {
       entry={existing && { entity: 'symptoms', record: existing }}
       form={form}
       onSubmit={(values) =>
-        existing ? updateSymptom(context, existing, values) : logSymptom(context, values)
+        values.existing
+          ? updateSymptom(context, values.existing, values)
+          : logSymptom(context, values)
       }
     >
       <SelectField
