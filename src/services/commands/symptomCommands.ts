@@ -35,7 +35,12 @@ const symptomDraftSchema = z
     when: () => true,
   });
 
-function parseSymptomDraft(draft: SymptomDraft, now: Instant): Result<SymptomFields> {
+/** Accepts the time of `existing`, so that it stays editable after the clock is set back. */
+function parseSymptomDraft(
+  draft: SymptomDraft,
+  now: Instant,
+  existing?: Symptom,
+): Result<SymptomFields> {
   const { type, severity, otherText = '', note = '', at = now } = draft;
   const parsed = parseDraft(symptomDraftSchema, {
     type,
@@ -44,7 +49,7 @@ function parseSymptomDraft(draft: SymptomDraft, now: Instant): Result<SymptomFie
     otherText: type === 'other' ? otherText : '',
   });
   if (!parsed.ok) return parsed;
-  const refusal = checkEventTime(at, now, 'at');
+  const refusal = at === existing?.at ? null : checkEventTime(at, now, 'at');
   return refusal ? createFailure(refusal) : createSuccess({ ...parsed.value, at });
 }
 
@@ -59,7 +64,7 @@ export const logSymptom = defineCommand(async (context, draft: SymptomDraft) => 
 /** `existing` is the copy that the form opened with. */
 export const updateSymptom = defineCommand(
   async (context, existing: Symptom, draft: SymptomDraft) => {
-    const parsed = parseSymptomDraft(draft, context.clock.now());
+    const parsed = parseSymptomDraft(draft, context.clock.now(), existing);
     if (!parsed.ok) return parsed;
     const stored = await findStoredEvent(context, 'symptoms', existing);
     if (!stored) return createFailure(EVENT_NOT_FOUND);

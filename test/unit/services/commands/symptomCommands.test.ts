@@ -60,6 +60,18 @@ describe('a logged symptom', () => {
     expect(await readSymptoms()).toMatchObject([{ offsetMinutes: 540 }]);
   });
 
+  test('stays editable after the clock is set back', async () => {
+    diary.clock.setTime('2026-05-01T08:00+09:00');
+    await updateSymptom(diary.context, existing, { ...TREMOR, at: existing.at });
+    expect(await readSymptoms()).toMatchObject([TREMOR]);
+  });
+
+  test('cannot be moved to the future', async () => {
+    const at = Date.parse('2026-05-01T09:06+09:00');
+    const { refusal } = await updateSymptom(diary.context, existing, { ...TREMOR, at });
+    expect(refusal.code).toBe('future');
+  });
+
   test('moves to the month of its new time', async () => {
     await updateSymptom(diary.context, existing, {
       ...TREMOR,
