@@ -35,6 +35,18 @@ describe('the inline time picker', () => {
     await pressControl('Save');
     await waitForStoredText(platform, `"at":${Date.parse(secondOccurrence)}`);
   });
+
+  test('a time changed within the repeated hour stays in the same occurrence', async () => {
+    const platform = await openSymptomForm('2026-10-25T01:30+00:00');
+    await pressControl(/Use the clock/);
+    fireEvent(screen.UNSAFE_getByType(platform.picker.Component), 'change', '01:20');
+
+    await pressControl('Done');
+
+    await pressControl(/^3/, 'radio');
+    await pressControl('Save');
+    await waitForStoredText(platform, `"at":${Date.parse('2026-10-25T01:20+00:00')}`);
+  });
 });
 
 describe('the day sheet', () => {

@@ -9,7 +9,7 @@ import {
   getClockTime,
   getLocalDay,
   MINUTE_MS,
-  resolveLocalTime,
+  resolveLocalTimeAtOffset,
   toEpochDay,
   toEpochMinute,
   toMinuteOfDay,
@@ -48,13 +48,16 @@ export function DateTimeField({
   const [isChoosingDay, setIsChoosingDay] = useState(false);
   const zone = customZone ?? clock;
   const day = getLocalDay(value, zone);
-  const time = getClockTime(value, zone.getOffsetMinutes(value));
+  const offsetMinutes = zone.getOffsetMinutes(value);
+  const time = getClockTime(value, offsetMinutes);
   const dayLabel = formatRelativeDay(day, today);
 
   function setLocalTime(nextDay: DayKey, nextTime: ClockTime) {
-    // Resolving an unchanged time would move it out of the hour that repeats when clocks go back.
+    // Resolving an unchanged time would drop its seconds, which counts as an edit.
     if (nextDay === day && nextTime === time) return;
-    onChange(resolveLocalTime(toEpochDay(nextDay), toMinuteOfDay(nextTime), zone));
+    onChange(
+      resolveLocalTimeAtOffset(toEpochDay(nextDay), toMinuteOfDay(nextTime), zone, offsetMinutes),
+    );
   }
 
   function chooseDay(nextDay: DayKey) {

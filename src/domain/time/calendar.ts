@@ -154,3 +154,15 @@ export function resolveLocalTime(epochDay: number, minuteOfDay: number, zone: Ti
   const isSkippedTime = zone.getOffsetMinutes(instantAfter) !== actualOffset;
   return isSkippedTime ? instantBefore : instantAfter;
 }
+
+/** Like `resolveLocalTime`, but a repeated time resolves to its occurrence at `offsetMinutes`. */
+export function resolveLocalTimeAtOffset(
+  epochDay: number,
+  minuteOfDay: number,
+  zone: TimeZone,
+  offsetMinutes: number,
+): Instant {
+  const instant = epochDay * DAY_MS + (minuteOfDay - offsetMinutes) * MINUTE_MS;
+  const isOffsetInForce = zone.getOffsetMinutes(instant) === offsetMinutes;
+  return isOffsetInForce ? instant : resolveLocalTime(epochDay, minuteOfDay, zone);
+}
