@@ -9,8 +9,9 @@ import { useEvents } from './useEvents';
 import { useStoredMonths } from './useStoredMonths';
 
 /** Lists the diary backwards from `lastDay`, adding one stored month per `loadEarlier` call. */
-export function useHistory(lastDay: DayKey, filter: HistoryFilter) {
-  const [firstMonth, setFirstMonth] = useState(toMonthKey(lastDay));
+export function useHistory(lastDay: DayKey, today: DayKey, filter: HistoryFilter) {
+  // A `lastDay` in the next month must not exclude the current one, which may not be stored yet.
+  const [firstMonth, setFirstMonth] = useState(toMonthKey(lastDay < today ? lastDay : today));
   const firstDay = `${firstMonth}-01`;
   // The neighbouring days are loaded too, because an off period can overlap one of theirs.
   const months = listMonths({ from: addDays(firstDay, -1), to: addDays(lastDay, 1) });

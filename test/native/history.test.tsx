@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { factory } from '../support/createTestPlatform';
 import { pressControl, renderApp } from '../support/renderApp';
@@ -87,13 +87,17 @@ test('a "No off time" entry can be deleted', async () => {
   expect(await screen.findByText('No records to show')).toBeOnTheScreen();
 });
 
-test('a symptom added from Health appears in the Symptoms list', async () => {
-  await renderApp();
-  await pressControl('Health', 'tab');
-  await pressControl(/^Symptoms/);
-  await screen.findByText('No symptoms logged yet');
-  await pressControl('Add a symptom');
-  await pressControl('Freezing');
-  await pressControl('4 – Severe');
-  expect(await screen.findByText('Severity 4 of 5')).toBeOnTheScreen();
-});
+test.each(['2026-05-04', '2026-05-31'])(
+  'a first symptom added offline on %s appears in the Symptoms list',
+  async (today) => {
+    const { controls } = await renderApp({ now: `${today}T10:00` });
+    await act(async () => controls.setConnected(false));
+    await pressControl('Health', 'tab');
+    await pressControl(/^Symptoms/);
+    await screen.findByText('No symptoms logged yet');
+    await pressControl('Add a symptom');
+    await pressControl('Freezing');
+    await pressControl('4 – Severe');
+    expect(await screen.findByText('Severity 4 of 5')).toBeOnTheScreen();
+  },
+);

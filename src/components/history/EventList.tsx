@@ -38,6 +38,7 @@ export function EventList({ lastDay, filter, renderHeader, emptyState }: EventLi
   const isRestoring = !useSyncState(isDiaryComplete);
   const { rows, pendingQuery, loadEarlier } = useHistory(
     lastDay ?? addDays(today, MAX_DAYS_AHEAD),
+    today,
     filter,
   );
   const isEmpty = rows.length === 0 && !pendingQuery && !loadEarlier && !isRestoring;
