@@ -49,7 +49,10 @@ export function DoseForm({ existing, day }: DoseFormProps) {
     },
   });
   const { control } = form;
-  const medicationId = useController({ control, name: 'medicationId' }).field;
+  const { field: medicationId, fieldState: medicationState } = useController({
+    control,
+    name: 'medicationId',
+  });
   const status = useController({ control, name: 'status' }).field;
   const { field: amountField, fieldState: amountState } = useController({
     control,
@@ -99,6 +102,7 @@ export function DoseForm({ existing, day }: DoseFormProps) {
         options={choices}
         columnCount={1}
         value={medicationId.value}
+        error={medicationState.error?.message}
         onChange={medicationId.onChange}
       />
       <ChoiceGroup

@@ -44,8 +44,8 @@ function exceedsRevisionLimit(medication: Medication): boolean {
 }
 
 /** Refuses an `endDate` after the day of the stop, because no dose was scheduled after it. */
-function checkEndDate(medication: Medication | undefined, endDate: DayKey | null): Refusal | null {
-  const stopDay = medication && getStopDay(medication);
+function checkEndDate(medication: Medication, endDate: DayKey | null): Refusal | null {
+  const stopDay = getStopDay(medication);
   if (!stopDay || endDate === null || endDate <= stopDay) return null;
   const message = `It was marked as stopped on ${formatDay(stopDay)}. Choose that day or an earlier one.`;
   return createFieldRefusal('invalid', 'endDate', message);
@@ -83,9 +83,11 @@ export const addMedication = defineCommand(async (context, draft: MedicationDraf
 
 export const changeMedication = defineCommand(
   async (context, medicationId: string, draft: MedicationDraft) => {
+    const medication = findMedication(context, medicationId);
+    if (!medication) return createFailure(MEDICATION_DELETED);
     const fields = parseDraft(medicationDraftSchema, draft);
     if (!fields.ok) return fields;
-    const refusal = checkEndDate(findMedication(context, medicationId), fields.value.endDate);
+    const refusal = checkEndDate(medication, fields.value.endDate);
     if (refusal) return createFailure(refusal);
     return updateMedication(context, medicationId, (stored, now) =>
       applyEdit(stored, fields.value, now),
