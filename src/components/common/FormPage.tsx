@@ -18,6 +18,7 @@ import { KeyboardPage } from './KeyboardPage';
 import type { NoticeAction } from './Notice';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useFormDraft } from './useFormDraft';
+import { usePendingGuard } from './usePendingGuard';
 
 /** A confirmed command, such as Delete, that closes the form when it succeeds. */
 export interface ClosingAction extends Omit<ConfirmedButtonProps, 'onConfirm'> {
@@ -63,6 +64,7 @@ export function FormPage<Values extends FieldValues, Saved>({
   const { isDirty } = useFormState({ control: form.control });
   const { discardSheet, bypassGuard } = useDiscardGuard(isDirty);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const runUnlessPending = usePendingGuard();
   useFormDraft(form, isDirty);
 
   // An earlier Undo must not stay available over a form that may edit the same record.
@@ -107,8 +109,13 @@ export function FormPage<Values extends FieldValues, Saved>({
           </AppText>
         </ScrollView>
       )}
-      {refusalAction && <ActionButton {...refusalAction} />}
-      <ActionButton variant="primary" label="Save" onPress={saveForm} />
+      {refusalAction && (
+        <ActionButton
+          label={refusalAction.label}
+          onPress={() => runUnlessPending(refusalAction.onPress)}
+        />
+      )}
+      <ActionButton variant="primary" label="Save" onPress={() => runUnlessPending(saveForm)} />
     </>
   );
 

@@ -1,4 +1,4 @@
-import { useId, useRef, type ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -10,6 +10,7 @@ import {
 import { MIN_TARGET_SIZE } from '../../constants/layout';
 import { REPEAT_RADIUS, REPEAT_WINDOW_MS } from '../../constants/motion';
 import { tapFilter } from './tapFilter';
+import { usePendingGuard } from './usePendingGuard';
 
 interface TappableProps extends AccessibilityProps {
   /** Further presses are ignored until a returned promise settles. */
@@ -30,20 +31,8 @@ export function Tappable({
   ...props
 }: TappableProps) {
   const id = useId();
-  const isRunning = useRef(false);
-
-  function activate() {
-    if (isRunning.current) return;
-    const result = onPress();
-    if (result instanceof Promise) {
-      isRunning.current = true;
-      void result.finally(() => {
-        isRunning.current = false;
-      });
-    }
-  }
-
-  const control = { id, repeatWindowMs, activate };
+  const runUnlessPending = usePendingGuard();
+  const control = { id, repeatWindowMs, activate: () => runUnlessPending(onPress) };
   return (
     <Pressable
       role="button"

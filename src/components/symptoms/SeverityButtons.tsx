@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { ListRow } from '../common/ListRow';
+import { usePendingGuard } from '../common/usePendingGuard';
 
 const SEVERITY_LABELS = ['Slight', 'Mild', 'Moderate', 'Severe', 'Very severe'];
 
@@ -25,6 +26,7 @@ function SeverityMeter({ severity }: { severity: number }) {
 }
 
 export function SeverityButtons({ onChoose }: { onChoose: (severity: number) => unknown }) {
+  const runUnlessPending = usePendingGuard();
   return (
     <View style={styles.list}>
       {SEVERITY_LABELS.map((label, index) => (
@@ -32,7 +34,7 @@ export function SeverityButtons({ onChoose }: { onChoose: (severity: number) => 
           key={label}
           title={`${index + 1} – ${label}`}
           trailing={<SeverityMeter severity={index + 1} />}
-          onPress={() => onChoose(index + 1)}
+          onPress={() => runUnlessPending(() => onChoose(index + 1))}
         />
       ))}
     </View>
