@@ -242,6 +242,16 @@ describe('a response to the 08:00 reminder', () => {
     expect(await screen.findByText(/out of date/)).toBeOnTheScreen();
   });
 
+  test('a question left open for a day logs nothing', async () => {
+    const { platform } = await launchByTaken('2026-05-04T11:45');
+    await screen.findByText('When did you take it?');
+    platform.clock.setTime('2026-05-05T08:02');
+
+    await pressControl('Just now');
+
+    expect(await screen.findByTestId('toast')).toHaveTextContent(/out of date/);
+  });
+
   test('Taken that arrives just before the app locks is handled after the unlock', async () => {
     const { platform, controls } = await renderApp({
       now: '2026-05-04T07:00',

@@ -21,6 +21,11 @@ interface ReminderResponderProps {
   onOpen: () => void;
 }
 
+interface LateReminder {
+  response: ReminderResponse;
+  round: Round;
+}
+
 /** Handles Taken and Snooze. */
 export function ReminderResponder({ canShowSheet, onOpen }: ReminderResponderProps) {
   const { clock, lifecycle, notifications } = usePlatform();
@@ -29,10 +34,10 @@ export function ReminderResponder({ canShowSheet, onOpen }: ReminderResponderPro
   const service = useReminderService();
   const toaster = useToaster();
   const showResult = useLogFeedback();
-  const [lateRound, setLateRound] = useState<Round | null>(null);
+  const [lateReminder, setLateReminder] = useState<LateReminder | null>(null);
 
   async function logTaken({ day, time }: Round, takenAt: Instant) {
-    setLateRound(null);
+    setLateReminder(null);
     const result = await logRound(context, { day, time, takenAt });
     // A repeated response logs nothing, and must not replace the first one's Undo.
     if (!result.ok || result.value.undo) showResult(result);
@@ -45,7 +50,7 @@ export function ReminderResponder({ canShowSheet, onOpen }: ReminderResponderPro
     else toaster.showError('That reminder could not be snoozed, so it will not repeat.');
   }
 
-  const handleResponse = useEffectEvent(async (response: ReminderResponse) => {
+  async function applyResponse(response: ReminderResponse, takenAt?: Instant) {
     if (response.action === 'open') return onOpen();
     const rounds = await loadRounds(context, getLocalDay(clock.now(), clock));
     const reminder = resolveReminder(response, rounds, clock.now());
@@ -58,30 +63,41 @@ export function ReminderResponder({ canShowSheet, onOpen }: ReminderResponderPro
       case 'current':
       case 'late':
         if (response.action === 'snooze') return snoozeRound(reminder.round);
-        if (reminder.state === 'late') return setLateRound(reminder.round);
+        if (takenAt !== undefined) return logTaken(reminder.round, takenAt);
+        if (reminder.state === 'late') return setLateReminder({ response, round: reminder.round });
         return logTaken(reminder.round, clock.now());
     }
+  }
+
+  function showReadFailure() {
+    toaster.showError('Your records could not be read just now. Nothing has been logged.');
+  }
+
+  /** Resolves `response` again: its round can expire or be logged while the sheet is open. */
+  function answerLateReminder({ response }: LateReminder, takenAt: Instant) {
+    setLateReminder(null);
+    return applyResponse(response, takenAt).catch(showReadFailure);
+  }
+
+  const handleResponse = useEffectEvent((response: ReminderResponse) => {
+    applyResponse(response).catch(showReadFailure);
   });
 
   // A response arrives before the app becomes active, which is when quick unlock unmounts this
   // component. Subscribing only while active leaves the response queued until after the unlock.
   useEffect(() => {
     if (visibility !== 'active') return;
-    return notifications.subscribeToResponses((response) => {
-      handleResponse(response).catch(() => {
-        toaster.showError('Your records could not be read just now. Nothing has been logged.');
-      });
-    });
-  }, [notifications, toaster, visibility]);
+    return notifications.subscribeToResponses((response) => handleResponse(response));
+  }, [notifications, visibility]);
 
   return (
     canShowSheet &&
-    lateRound && (
+    lateReminder && (
       <LateTakenSheet
-        key={lateRound.at}
-        round={lateRound}
-        onLog={(takenAt) => logTaken(lateRound, takenAt)}
-        onClose={() => setLateRound(null)}
+        key={lateReminder.round.at}
+        round={lateReminder.round}
+        onLog={(takenAt) => answerLateReminder(lateReminder, takenAt)}
+        onClose={() => setLateReminder(null)}
       />
     )
   );
