@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { useToaster } from '../contexts/ToastContext';
@@ -17,7 +17,9 @@ export function useLogFeedback(): (result: Result<LogReceipt>) => void {
     (result) => {
       function showRefusal({ code, message, conflict }: Refusal) {
         const route = code === 'duplicate' ? 'DoseForm' : 'OffPeriodForm';
-        const openConflict = () => navigation.navigate(route, { event: conflict });
+        // `navigate` would reuse an open form of the same route, together with its draft.
+        const openConflict = () =>
+          navigation.dispatch(StackActions.push(route, { event: conflict }));
         toaster.showError(message, conflict && { label: 'Open it', onPress: openConflict });
       }
 

@@ -252,6 +252,23 @@ describe('a response to the 08:00 reminder', () => {
     expect(await screen.findByTestId('toast')).toHaveTextContent(/out of date/);
   });
 
+  test('"Open it" on a refused Taken shows the logged dose, not an open form’s draft', async () => {
+    const noonFields = { scheduledDay: '2026-05-04', scheduledTime: '12:00', note: 'Early' };
+    const { controls } = await renderApp({
+      now: '2026-05-04T08:10',
+      records: [levodopa, factory.buildDose(levodopa, '2026-05-04T08:05+01:00', noonFields)],
+    });
+    await pressControl('History', 'tab');
+    await pressControl('Add entry');
+    await pressControl('Dose');
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Typed'));
+    await act(async () => controls.respondToReminder(takenResponse));
+
+    await pressControl('Open it');
+
+    expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Early');
+  });
+
   test('Taken that arrives just before the app locks is handled after the unlock', async () => {
     const { platform, controls } = await renderApp({
       now: '2026-05-04T07:00',
