@@ -39,15 +39,10 @@ function createEntry(
   return { change, addTo, removeFrom, needsUpload };
 }
 
-/** Events are not compared, so that logging serialises no extra record. */
-function isUnchangedReferenceRecord(stored: EntityRecord, { record }: EntityRecord): boolean {
-  return !('originMonth' in record) && isSameVersion(stored.record, record);
-}
-
 /** Stamps a local edit later than the version that it replaces, whatever `now` is. */
 export function planSave(cache: PartitionCache, change: EntityRecord, now: Instant): JournalEntry {
   const stored = findStoredVersion(cache, change);
-  if (stored && isUnchangedReferenceRecord(stored, change)) {
+  if (stored && isSameVersion(stored.record, change.record)) {
     // A new stamp would replace an edit on another device that this one has not pulled yet.
     return createEntry(stored, stored, false);
   }

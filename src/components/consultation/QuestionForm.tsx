@@ -3,11 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useCommandContext } from '../../contexts/AccountContext';
 import { useToaster } from '../../contexts/ToastContext';
 import { TEXT_LIMITS } from '../../domain/records/limits';
-import { createSuccess } from '../../domain/refusal';
 import type { QuestionDraft } from '../../domain/summary/questionDraft';
 import { useDiary } from '../../hooks/useDiary';
 import { deleteQuestion, saveQuestion } from '../../services/commands/questionCommands';
-import { getChangedValues } from '../common/changedValues';
+import { skipUnchangedSave } from '../common/changedValues';
 import { createDeletePrompt } from '../common/deletePrompt';
 import { FormPage, type ClosingAction } from '../common/FormPage';
 import { FormTextField } from '../common/FormTextField';
@@ -22,12 +21,7 @@ export function QuestionForm({ questionId }: QuestionFormProps) {
   const toaster = useToaster();
   const question = useDiary((state) => state.doctorQuestions.find(({ id }) => id === questionId));
   const form = useForm<QuestionDraft>({ defaultValues: { text: question?.text ?? '' } });
-
-  async function submitDraft(draft: QuestionDraft) {
-    // An unchanged draft would revert an edit that another device made while the form was open.
-    if (questionId && !('text' in getChangedValues(form))) return createSuccess(undefined);
-    return saveQuestion(context, draft, questionId);
-  }
+  const saveDraft = (draft: QuestionDraft) => saveQuestion(context, draft, questionId);
 
   function createDeleteAction(id: string): ClosingAction {
     return {
@@ -42,7 +36,7 @@ export function QuestionForm({ questionId }: QuestionFormProps) {
     <FormPage
       title={questionId ? 'Edit question' : 'Add a question'}
       form={form}
-      onSubmit={submitDraft}
+      onSubmit={questionId ? skipUnchangedSave(form, saveDraft) : saveDraft}
       onSaved={() => toaster.showSuccess('Question saved')}
       closingActions={questionId ? [createDeleteAction(questionId)] : []}
     >

@@ -4,9 +4,8 @@ import { useCommandContext } from '../../contexts/AccountContext';
 import { useToaster } from '../../contexts/ToastContext';
 import { listSuggestedMessages, type MessageDraft } from '../../domain/contacts/messages';
 import { TEXT_LIMITS } from '../../domain/records/limits';
-import { createSuccess, type Result } from '../../domain/refusal';
 import { deleteMessage, saveMessage } from '../../services/commands/contactCommands';
-import { getChangedValues } from '../common/changedValues';
+import { skipUnchangedSave } from '../common/changedValues';
 import { createDeletePrompt } from '../common/deletePrompt';
 import { Field } from '../common/Field';
 import { FormPage, type ClosingAction } from '../common/FormPage';
@@ -25,17 +24,12 @@ export function MessageForm({ contactId, messageId }: MessageFormProps) {
   const contact = useContact(contactId);
   const message = contact?.messageTemplates.find(({ id }) => id === messageId);
   const form = useForm<MessageDraft>({ defaultValues: { text: message?.text ?? '' } });
+  const saveDraft = (draft: MessageDraft) => saveMessage(context, contactId, draft, messageId);
   const isEmpty = useWatch({ control: form.control, name: 'text' }).trim() === '';
 
   function applySuggestion(text: string) {
     form.setValue('text', text, { shouldDirty: true });
     form.clearErrors();
-  }
-
-  async function submitDraft(draft: MessageDraft): Promise<Result<unknown>> {
-    // An unchanged draft would revert an edit that another device made while the form was open.
-    if (messageId && !('text' in getChangedValues(form))) return createSuccess(undefined);
-    return saveMessage(context, contactId, draft, messageId);
   }
 
   function createDeleteAction(id: string): ClosingAction {
@@ -51,7 +45,7 @@ export function MessageForm({ contactId, messageId }: MessageFormProps) {
     <FormPage
       title={messageId ? 'Edit message' : 'Add a message'}
       form={form}
-      onSubmit={submitDraft}
+      onSubmit={messageId ? skipUnchangedSave(form, saveDraft) : saveDraft}
       onSaved={() => toaster.showSuccess('Message saved')}
       closingActions={messageId ? [createDeleteAction(messageId)] : []}
     >

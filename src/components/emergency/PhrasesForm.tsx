@@ -4,11 +4,10 @@ import { useCommandContext } from '../../contexts/AccountContext';
 import { useToaster } from '../../contexts/ToastContext';
 import { listPhrases, PHRASE_LIMIT_TEXT, type PhrasesDraft } from '../../domain/emergency/phrases';
 import { COUNT_LIMITS, TEXT_LIMITS } from '../../domain/records/limits';
-import { createSuccess } from '../../domain/refusal';
 import { saveSpeechPhrases } from '../../services/commands/emergencyCardCommands';
 import { ActionButton } from '../common/ActionButton';
 import { Card } from '../common/Card';
-import { getChangedValues } from '../common/changedValues';
+import { skipUnchangedSave } from '../common/changedValues';
 import { ConfirmedButton } from '../common/ConfirmedButton';
 import { createDeletePrompt } from '../common/deletePrompt';
 import { FormPage, type ClosingAction } from '../common/FormPage';
@@ -25,12 +24,6 @@ export function PhrasesForm() {
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'phrases' });
 
-  async function submitDraft(draft: PhrasesDraft) {
-    // An unchanged draft would revert an edit that another device made while the form was open.
-    if (!('phrases' in getChangedValues(form))) return createSuccess(undefined);
-    return saveSpeechPhrases(context, draft);
-  }
-
   const resetAction: ClosingAction = {
     label: 'Use the standard phrases',
     question: 'Use the standard phrases?',
@@ -44,7 +37,7 @@ export function PhrasesForm() {
     <FormPage
       title="Edit phrases"
       form={form}
-      onSubmit={submitDraft}
+      onSubmit={skipUnchangedSave(form, (draft) => saveSpeechPhrases(context, draft))}
       onSaved={() => toaster.showSuccess('Phrases saved')}
       closingActions={card.speechPhrases ? [resetAction] : []}
     >

@@ -1,6 +1,5 @@
 import { Mutex } from 'async-mutex';
 
-import { pickChangedFields } from '../../domain/input/changedFields';
 import { createFailure, type Result } from '../../domain/refusal';
 import type { Account } from '../../types/account';
 import type { Clock } from '../../types/clock';
@@ -57,9 +56,4 @@ export function defineCommand<Args extends unknown[], Value>(
 /** Returns the fields that every new record starts with. */
 export function createRecordFields({ userId, clock, createId }: CommandContext) {
   return { id: createId(), userId, updatedAt: clock.now(), deleted: false as const };
-}
-
-/** An unchanged record must not be saved: its new `updatedAt` would override an unpulled edit. */
-export function isRecordUnchanged<Stored extends object>(stored: Stored, edited: Stored): boolean {
-  return Object.keys(pickChangedFields(stored, edited)).length === 0;
 }

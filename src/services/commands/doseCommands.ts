@@ -8,11 +8,11 @@ import { amountInput } from '../../domain/input/amount';
 import { createOptionalTextInput, parseDraft } from '../../domain/input/draft';
 import type { DoseLog } from '../../domain/records/events';
 import { TEXT_LIMITS } from '../../domain/records/limits';
-import { createFailure, createSuccess } from '../../domain/refusal';
+import { createFailure } from '../../domain/refusal';
 import { getLocalDay, type ClockTime, type DayKey, type Instant } from '../../domain/time/calendar';
 import { getEventZone } from '../../domain/time/eventTime';
 import { loadRounds } from '../loadRounds';
-import { defineCommand, isRecordUnchanged } from './command';
+import { defineCommand } from './command';
 import {
   copyMedicationFields,
   createDoseLog,
@@ -127,7 +127,6 @@ export const saveDoseLog = defineCommand(
     }
     const offsetMinutes = getEventZone(stored, context.clock).getOffsetMinutes(edited.takenAt);
     const log = updateScheduleLink(stored, { ...edited, offsetMinutes });
-    if (isRecordUnchanged(stored, log)) return createSuccess(undefined);
     return writeDoseLog(context, log, { stored, allowDuplicate });
   },
 );

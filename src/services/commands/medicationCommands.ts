@@ -19,12 +19,7 @@ import {
 } from '../../domain/refusal';
 import { toZonedInstant, type DayKey, type ZonedInstant } from '../../domain/time/calendar';
 import { formatDay } from '../../domain/time/format';
-import {
-  createRecordFields,
-  defineCommand,
-  isRecordUnchanged,
-  type CommandContext,
-} from './command';
+import { createRecordFields, defineCommand, type CommandContext } from './command';
 import { findMedication } from './doseRecords';
 
 const MEDICATION_DELETED: Refusal = {
@@ -61,7 +56,6 @@ async function updateMedication(
   if (!stored) return createFailure(MEDICATION_DELETED);
 
   const record = update(stored, toZonedInstant(clock.now(), clock));
-  if (isRecordUnchanged(stored, record)) return createSuccess(stored);
   if (exceedsRevisionLimit(record)) return createFailure(REVISION_LIMIT_REACHED);
   await repository.save([{ entity: 'medications', record }]);
   return createSuccess(record);

@@ -8,7 +8,7 @@ import {
   questionInput,
   type QuestionDraft,
 } from '../../domain/summary/questionDraft';
-import { createRecordFields, defineCommand, isRecordUnchanged } from './command';
+import { createRecordFields, defineCommand } from './command';
 
 /**
  * Edits the question `questionId`, or appends one. A question that another device deleted during
@@ -26,7 +26,6 @@ export const saveQuestion = defineCommand(
     }
     const order = getNextOrder(questions);
     const record = { ...(existing ?? { ...createRecordFields(context), order }), ...parsed.value };
-    if (existing && isRecordUnchanged(existing, record)) return createSuccess(undefined);
     await context.repository.save([{ entity: 'doctorQuestions', record }]);
     return createSuccess(undefined);
   },

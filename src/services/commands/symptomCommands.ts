@@ -7,7 +7,7 @@ import { TEXT_LIMITS } from '../../domain/records/limits';
 import { createFailure, createSuccess, type Result } from '../../domain/refusal';
 import type { Instant } from '../../domain/time/calendar';
 import { checkEventTime, getEventZone } from '../../domain/time/eventTime';
-import { defineCommand, isRecordUnchanged } from './command';
+import { defineCommand } from './command';
 import { createEventFields, EVENT_NOT_FOUND, findStoredEvent, mergeEdit } from './eventRecords';
 import { saveNewEvents } from './logReceipt';
 
@@ -70,7 +70,6 @@ export const updateSymptom = defineCommand(
     if (!stored) return createFailure(EVENT_NOT_FOUND);
 
     const edited = mergeEdit(stored, existing, parsed.value);
-    if (isRecordUnchanged(stored, edited)) return createSuccess(undefined);
     const offsetMinutes = getEventZone(stored, context.clock).getOffsetMinutes(edited.at);
     await context.repository.save([{ entity: 'symptoms', record: { ...edited, offsetMinutes } }]);
     return createSuccess(undefined);
