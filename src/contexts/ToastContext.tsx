@@ -24,7 +24,7 @@ const [ToastContext, useToaster] = createRequiredContext<Toaster>('ToastContext'
 export { useToaster };
 
 export function ToasterProvider({ children }: { children: ReactNode }) {
-  const { feedback } = usePlatform();
+  const { feedback, clock, lifecycle } = usePlatform();
   const [store] = useState(createToastStore);
 
   const toaster = useMemo<Toaster>(() => {
@@ -48,7 +48,7 @@ export function ToasterProvider({ children }: { children: ReactNode }) {
     };
   }, [store, feedback]);
 
-  useEffect(() => dismissAfterTimeout(store), [store]);
+  useEffect(() => dismissAfterTimeout(store, { clock, lifecycle }), [store, clock, lifecycle]);
 
   return <ToastContext value={toaster}>{children}</ToastContext>;
 }

@@ -1,11 +1,12 @@
 import { ACTION_TOAST_DURATION_MS, TOAST_DURATION_MS } from '../../../src/constants/motion';
 import { createToastStore, dismissAfterTimeout } from '../../../src/stores/toastStore';
+import { createTestPlatform } from '../../support/createTestPlatform';
 
 const UNDO = { label: 'Undo', onPress: () => undefined };
 
-function showToast(message) {
+function showToast(message, { platform } = createTestPlatform()) {
   const store = createToastStore();
-  dismissAfterTimeout(store);
+  dismissAfterTimeout(store, platform);
   store.setState({ message });
   return store;
 }
@@ -31,4 +32,18 @@ test('an error outlasts the timeout of the confirmation that it replaced', () =>
   jest.runAllTimers();
 
   expect(store.getState().message?.text).toBe('Not saved');
+});
+
+test.each([
+  [ACTION_TOAST_DURATION_MS - 1, 'Saved'],
+  [ACTION_TOAST_DURATION_MS, undefined],
+])('after %i ms with timers paused, the text on resume is %s', (elapsedMs, expectedText) => {
+  const device = createTestPlatform();
+  const store = showToast({ text: 'Saved', outcome: 'success', action: UNDO }, device);
+  device.controls.setVisibility('background');
+
+  device.platform.clock.advance(elapsedMs);
+  device.controls.setVisibility('active');
+
+  expect(store.getState().message?.text).toBe(expectedText);
 });
