@@ -6,7 +6,7 @@ import { deviceClock } from './clock';
 import { appLifecycle } from './lifecycle';
 
 /** Does not match an offset of zero that is formatted as "GMT" alone. */
-const OFFSET_PATTERN = /GMT([+-])(\d{2}):(\d{2})/;
+const OFFSET_PATTERN = /GMT([+-])(\d{1,2})(?::(\d{2}))?/;
 
 function getSystemZoneName(): string | null {
   return getCalendars()[0].timeZone;
