@@ -1,4 +1,5 @@
 import type { Session } from '../../types/session';
+import { getCurrentSession } from './currentSession';
 import { getSignedInPhase, updateSessionRecord } from './session';
 import { signOut } from './signOut';
 
@@ -15,8 +16,9 @@ export async function deleteAccount(session: Session): Promise<'deleted' | Delet
     .deleteAccount(account.userId)
     .catch(() => 'failed' as const);
 
+  const currentSession = await getCurrentSession(session);
   // The user may have signed out or switched accounts during the request.
-  const isStillOpen = getSignedInPhase(session)?.account === account;
-  if (outcome === 'deleted' && isStillOpen) await signOut(session, 'account-deleted');
+  const isStillOpen = getSignedInPhase(currentSession)?.account.userId === account.userId;
+  if (outcome === 'deleted' && isStillOpen) await signOut(currentSession, 'account-deleted');
   return outcome;
 }

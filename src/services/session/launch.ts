@@ -2,6 +2,7 @@ import type { Unsubscribe } from '../../types/device';
 import type { Session } from '../../types/session';
 import { createBackgroundTimer } from './backgroundTimer';
 import { requestCard } from './cardRequest';
+import { getCurrentSession, setCurrentSession } from './currentSession';
 import { openDiary, reportReadFailure } from './openDiary';
 import { lockDiary } from './quickUnlock';
 import { getSignedInPhase } from './session';
@@ -37,6 +38,17 @@ export async function loadSession(session: Session): Promise<void> {
   }
 }
 
+async function closeOpenAccount(session: Session): Promise<void> {
+  await getSignedInPhase(session)?.account.close();
+}
+
+/** Closes the previous account first, because two open copies overwrite each other's writes. */
+async function replacePreviousSession(session: Session): Promise<void> {
+  const previousSession = await getCurrentSession(session);
+  await closeOpenAccount(previousSession);
+  await loadSession(session);
+}
+
 /** Loads the session and subscribes it to device events, until the returned function is called. */
 export function startSession(session: Session): Unsubscribe {
   const { clock, lifecycle, emergencyShortcut } = session.platform;
@@ -58,11 +70,12 @@ export function startSession(session: Session): Unsubscribe {
     lockIfExpired();
     requestCard(session);
   });
-  const loadPromise = loadSession(session);
+  const loadPromise = replacePreviousSession(session);
+  setCurrentSession(session, loadPromise);
 
   return () => {
     unsubscribeLifecycle();
     unsubscribeShortcut();
-    void loadPromise.then(() => getSignedInPhase(session)?.account.close());
+    void loadPromise.then(() => closeOpenAccount(session));
   };
 }

@@ -1,5 +1,6 @@
 import type { AccountIdentity, SignInMode, SignInResult } from '../../types/auth';
 import type { Session, SessionRecord } from '../../types/session';
+import { getCurrentSession } from './currentSession';
 import { openDiary } from './openDiary';
 import { disableQuickUnlock, releaseLock } from './quickUnlock';
 import { getSignedInPhase } from './session';
@@ -62,9 +63,10 @@ export async function signIn(session: Session, mode: SignInMode): Promise<SignIn
   if (result.status !== 'signed-in') return { status: 'failed', failure: result.status };
 
   const { identity } = result;
-  const phase = getSignedInPhase(session);
-  if (!phase) return switchAccount(session, identity);
+  const currentSession = await getCurrentSession(session);
+  const phase = getSignedInPhase(currentSession);
+  if (!phase) return switchAccount(currentSession, identity);
   if (phase.account.userId !== identity.userId) return { status: 'different-account', identity };
-  await resumeAccount(session, phase.record);
+  await resumeAccount(currentSession, phase.record);
   return { status: 'signed-in' };
 }
