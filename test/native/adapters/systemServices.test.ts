@@ -9,7 +9,7 @@ import { appLifecycle } from '../../../src/adapters/device/lifecycle';
 import { createNetworkMonitor } from '../../../src/adapters/device/network';
 import { speech } from '../../../src/adapters/device/speech';
 import { systemServices } from '../../../src/adapters/device/system';
-import { flushPromises, native } from './adapterSupport';
+import { describeOnAndroid, flushPromises, native } from './adapterSupport';
 
 // The library copies `initial` once at import. This getter lets each test choose it.
 jest.mock('expo-quick-actions', () =>
@@ -73,11 +73,15 @@ describe('appLifecycle', () => {
 });
 
 describe('speech', () => {
+  function emitSpeechEvent(eventName) {
+    const [utteranceId] = native.speech.speak.mock.lastCall;
+    native.speech.emit(eventName, { id: utteranceId });
+  }
+
   async function speakUntilEvent(eventName) {
     const completion = speech.speak('Please give me time.');
     await flushPromises();
-    const [utteranceId] = native.speech.speak.mock.lastCall;
-    native.speech.emit(eventName, { id: utteranceId });
+    emitSpeechEvent(eventName);
     return completion;
   }
 
@@ -98,6 +102,35 @@ describe('speech', () => {
 
   test('rejects when there is no speech engine', async () => {
     await expect(speakUntilEvent('Exponent.speakingError')).rejects.toThrow();
+  });
+
+  describeOnAndroid('the start timeout', () => {
+    beforeEach(() => void jest.useFakeTimers());
+    afterEach(() => {
+      // The library registers its listeners again only after its last utterance has ended.
+      emitSpeechEvent('Exponent.speakingDone');
+      jest.useRealTimers();
+    });
+
+    test('rejects an utterance that never starts', async () => {
+      const handleError = jest.fn();
+      speech.speak('Please give me time.').catch(handleError);
+
+      await jest.runAllTimersAsync();
+
+      expect(handleError).toHaveBeenCalled();
+    });
+
+    test('does not limit an utterance that has started', async () => {
+      const handleSettled = jest.fn();
+      speech.speak('Please give me time.').then(handleSettled, handleSettled);
+      await jest.advanceTimersByTimeAsync(0);
+      emitSpeechEvent('Exponent.speakingStarted');
+
+      await jest.runAllTimersAsync();
+
+      expect(handleSettled).not.toHaveBeenCalled();
+    });
   });
 });
 
