@@ -35,8 +35,13 @@ export function createEmergencyShortcut(): EmergencyShortcut {
   QuickActions.addListener(handleAction);
   handleAction(QuickActions.initial);
   Linking.addEventListener('url', ({ url }) => handleUrl(url));
-  ignoreFailure(Linking.getInitialURL().then(handleUrl));
   ignoreFailure(QuickActions.setItems([EMERGENCY_ACTION]));
 
-  return { subscribe: requests.subscribe };
+  return {
+    subscribe(listener) {
+      // Each new Android activity subscribes once, and its link arrives only as the initial URL.
+      ignoreFailure(Linking.getInitialURL().then(handleUrl));
+      return requests.subscribe(listener);
+    },
+  };
 }

@@ -214,12 +214,25 @@ describe('createEmergencyShortcut', () => {
     expect(subscribeListener(shortcut)).toHaveBeenCalledTimes(1);
   });
 
-  test('delivers the launch link to a later subscriber', async () => {
+  test('delivers the launch link', async () => {
     Linking.getInitialURL.mockResolvedValue('daytide://emergency');
-    const shortcut = createEmergencyShortcut();
+    const listener = subscribeListener();
     await flushPromises();
 
-    expect(subscribeListener(shortcut)).toHaveBeenCalledTimes(1);
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  test('delivers the link that launched a second activity', async () => {
+    const shortcut = createEmergencyShortcut();
+    const unsubscribe = shortcut.subscribe(jest.fn());
+    await flushPromises();
+    unsubscribe();
+
+    Linking.getInitialURL.mockResolvedValue('daytide://emergency');
+    const listener = subscribeListener(shortcut);
+    await flushPromises();
+
+    expect(listener).toHaveBeenCalledTimes(1);
   });
 
   test('delivers an action although registering the shortcut failed', async () => {
