@@ -174,6 +174,22 @@ describe('systemServices', () => {
     expect(firstTag).not.toBe(secondTag);
     expect(native.keepAwake.deactivate.mock.calls).toEqual([[firstTag]]);
   });
+
+  test('repeats a failed keep-awake release before the next request', async () => {
+    const { activate, deactivate } = native.keepAwake;
+    deactivate.mockRejectedValueOnce(new Error('no activity'));
+    const releaseFirst = systemServices.keepScreenAwake();
+    releaseFirst();
+    await flushPromises();
+
+    systemServices.keepScreenAwake();
+
+    const [[firstTag]] = activate.mock.calls;
+    expect(deactivate.mock.calls).toEqual([[firstTag], [firstTag]]);
+    expect(deactivate.mock.invocationCallOrder[1]).toBeLessThan(
+      activate.mock.invocationCallOrder[1],
+    );
+  });
 });
 
 describe('createEmergencyShortcut', () => {
