@@ -83,6 +83,7 @@ const config: ExpoConfig = {
     './plugins/withMinimalPermissions',
     './plugins/withAsyncStorageSize',
     './plugins/withAudibleSpeech',
+    './plugins/withBackToBackground',
     './plugins/withHiddenRecentsThumbnail',
     ['expo-contacts', { contactsPermission: CONTACTS_PERMISSION_TEXT }],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION_TEXT }],

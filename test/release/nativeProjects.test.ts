@@ -10,6 +10,7 @@ import { AndroidConfig } from 'expo/config-plugins';
 
 const PROJECT_ROOT = path.join(__dirname, '../..');
 const ANDROID_MAIN = 'android/app/src/main';
+const MAIN_ACTIVITY = `${ANDROID_MAIN}/java/app/daytide/diary/MainActivity.kt`;
 const PNG_COLOR_TYPE_OFFSET = 25;
 const PNG_COLOR_TYPE_RGB = 2;
 
@@ -110,9 +111,13 @@ describe('Android', () => {
   });
 
   test('hides the recents thumbnail', () => {
-    const source = readOutput(`${ANDROID_MAIN}/java/app/daytide/diary/MainActivity.kt`);
+    expect(readOutput(MAIN_ACTIVITY)).toContain('setRecentsScreenshotEnabled(false)');
+  });
 
-    expect(source).toContain('setRecentsScreenshotEnabled(false)');
+  test('keeps the activity when Back leaves the app', () => {
+    expect(readOutput(MAIN_ACTIVITY)).toMatch(
+      /fun invokeDefaultOnBackPressed\(\) \{[^{}]*if \(moveTaskToBack\(false\)\) return$/m,
+    );
   });
 
   test.each([
