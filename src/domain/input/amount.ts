@@ -6,7 +6,8 @@ import { normalizeCharacters } from './normalizeCharacters';
 const MAX_DECIMAL_PLACES = 4;
 
 const DECIMAL_PATTERN = /^(\d+\.?|\d*\.\d+)$/;
-const FRACTION_PATTERN = /^(?:(\d+)(?: | ?[-+] ?))?(\d+) ?\/ ?(\d+)$/;
+/** Single digits only: "25/100" is a strength, and "11/2" is more likely "1 1/2" than 5.5. */
+const FRACTION_PATTERN = /^(?:(\d+)(?: | ?[-+] ?))?(\d) ?\/ ?(\d)$/;
 /** In "1,000" the comma can be a thousands separator or a decimal separator. */
 const AMBIGUOUS_COMMA_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
 
@@ -31,7 +32,6 @@ function parseAmountText(text: string): number {
 
   const [, whole = '0', numerator, denominator] = FRACTION_PATTERN.exec(text) ?? [];
   const fraction = Number(numerator) / Number(denominator);
-  // An improper fraction such as "11/2" is more likely a mistyped "1 1/2" than 5.5.
   return fraction < 1 ? roundAmount(Number(whole) + fraction) : NaN;
 }
 
