@@ -16,7 +16,7 @@ function normalizeAmountText(text: string): string {
   const spacedText = text.replace(/[¼-¾⅐-⅞¹²³⁰⁴-⁹]/g, ' $&');
   return normalizeCharacters(spacedText)
     .replace(/[⁄∕]/g, '/')
-    .replace(/[·。]/g, '.')
+    .replace(/[·。\u066B]/g, '.')
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -19,6 +19,8 @@ describe('amountInput', () => {
     ['2 ¾', 2.75],
     ['１．５', 1.5],
     ['１／２', 0.5],
+    ['\u0661\u066B\u0665', 1.5],
+    ['\u06F1\u06F0', 10],
     ['\u00A0 3\u200B\n', 3],
   ])('parses %j as %d', (text, expected) => {
     expect(amountInput.parse(text)).toBe(expected);

@@ -105,6 +105,7 @@ describe('phone input', () => {
 describe('emergency number input', () => {
   test.each([
     ['１１９', '119'],
+    ['\u0669\u0669\u0667', '997'],
     [' 9-1-1 ', '911'],
     ['000', '000'],
     ['', null],
