@@ -3,9 +3,9 @@ import { formatRegimen, listRegimenDoses } from '../../domain/medications/regime
 import type { Medication } from '../../domain/records/medication';
 import { ZERO_DOSE_COUNTS, type DoseCounts } from '../../domain/summary/adherence';
 import { describeChangesByDay } from '../../domain/summary/descriptions';
-import type { Summary } from '../../domain/summary/summary';
+import { hasRecords, type Summary } from '../../domain/summary/summary';
 import { DOSE_COUNT_COLUMNS, formatDoseCounts } from '../../domain/summary/tables';
-import { SECTION_TITLES, SUMMARY_TEXT } from '../../domain/summary/wording';
+import { NO_VALUE, SECTION_TITLES, SUMMARY_TEXT } from '../../domain/summary/wording';
 import type { ClockTime } from '../../domain/time/calendar';
 import { formatDay } from '../../domain/time/format';
 import { html, type SafeHtml } from '../print/html';
@@ -56,7 +56,7 @@ function renderScheduleCells(
   });
 }
 
-function renderRow(row: MedicationRow, times: readonly ClockTime[]): SafeHtml {
+function renderRow(summary: Summary, row: MedicationRow, times: readonly ClockTime[]): SafeHtml {
   const { name, strength, form } = row.medication;
   const formLabel = form !== 'other' && MEDICATION_FORM_LABELS[form].toLowerCase();
   return html`<tr>
@@ -65,7 +65,7 @@ function renderRow(row: MedicationRow, times: readonly ClockTime[]): SafeHtml {
       <bdi>${strength && bindNumbersToUnits(strength)}</bdi> ${formLabel}
     </th>
     ${renderScheduleCells(row, times)}
-    ${formatDoseCounts(row.counts).map((cell) => html`<td>${cell}</td>`)}
+    ${formatDoseCounts(row.counts).map((cell) => html`<td>${hasRecords(summary) ? cell : NO_VALUE}</td>`)}
   </tr>`;
 }
 
@@ -87,7 +87,7 @@ function renderRegimenTable(summary: Summary, rows: readonly MedicationRow[]): S
       </tr>
     </thead>
     <tbody>
-      ${rows.map((row) => renderRow(row, times))}
+      ${rows.map((row) => renderRow(summary, row, times))}
     </tbody>
   </table>`;
 }

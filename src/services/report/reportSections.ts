@@ -40,7 +40,7 @@ export function renderHeadline(summary: Summary, earlierAverages: readonly Figur
   return html`<section>
     <div class="figures">
       ${listLatestAverages(summary).map((figure) => renderFigure(figure, true))}
-      ${listLoggingFigures(summary).map((figure) => renderFigure(figure, false))}
+      ${hasRecords(summary) && listLoggingFigures(summary).map((figure) => renderFigure(figure, false))}
     </div>
     ${renderAverageList([createPeriodAverage(summary), ...earlierAverages])}
     <p class="note">${hasRecords(summary) && notes}</p>

@@ -95,3 +95,9 @@ test('a stopped medication with doses in the period is marked as not current', a
     'Not a current medication',
   );
 });
+
+test('a period without records prints no adherence percentage', async () => {
+  const medication = factory.buildMedication({ scheduledTimes: ['08:00'] });
+  const [page] = listPages(renderReportHtml(await summarizeRecords([medication])));
+  expect(page.match(/\d+%/g)).toBeNull();
+});
