@@ -5,6 +5,7 @@ import { toClockTime, type DayKey } from '../time/calendar';
 import { formatDay, formatDayRange, formatDuration } from '../time/format';
 import type { DayMarkKind, SummaryDay } from './days';
 import type { MedicationChange } from './medicationChanges';
+import { getStrengthOnDay } from './strengthOnDay';
 import type { Summary } from './summary';
 import { SECTION_TITLES } from './wording';
 
@@ -30,11 +31,11 @@ export function describeOtherDoses({ adherence }: Summary): string {
   return `Unscheduled doses:\u00A0${unscheduledCount}. Skipped:\u00A0${skippedCount}.`;
 }
 
-export function describeTimingMedications({ timingSelection }: Summary): string {
+export function describeTimingMedications({ timingSelection, range }: Summary): string {
   if (timingSelection.isDefault) return 'Counts all medications except patches.';
   if (timingSelection.selected.length === 0) return 'No medications are chosen.';
-  const names = timingSelection.selected.map(({ name, strength }) =>
-    formatMedicationName(name, strength),
+  const names = timingSelection.selected.map((medication) =>
+    formatMedicationName(medication.name, getStrengthOnDay(medication, range.to)),
   );
   return `Counts ${names.join(', ')}.`;
 }

@@ -5,6 +5,7 @@ import { formatMedicationName, SYMPTOM_LABELS } from '../labels';
 import type { SymptomType } from '../records/events';
 import { countDays } from '../time/calendar';
 import { NARROW_WINDOW_MINUTES, type DoseCounts } from './adherence';
+import { getStrengthOnDay } from './strengthOnDay';
 import { hasRecords, type PeriodFigures, type Summary } from './summary';
 import { formatAverage, formatPercentage, NO_VALUE } from './wording';
 
@@ -47,11 +48,11 @@ export function formatDoseCounts(counts: DoseCounts): string[] {
   ];
 }
 
-export function buildAdherenceTable({ adherence }: Summary): TextTable {
+export function buildAdherenceTable({ adherence, range }: Summary): TextTable {
   return {
     columns: ['Medication', ...DOSE_COUNT_COLUMNS],
     rows: adherence.byMedication.map(({ medication, counts }) => [
-      formatMedicationName(medication.name, medication.strength),
+      formatMedicationName(medication.name, getStrengthOnDay(medication, range.to)),
       ...formatDoseCounts(counts),
     ]),
   };

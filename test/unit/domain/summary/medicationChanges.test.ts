@@ -1,5 +1,9 @@
 import { createMemoryDiary } from '../../../../dev/memory/memoryDiary';
-import { describeChangesByDay } from '../../../../src/domain/summary/descriptions';
+import {
+  describeChangesByDay,
+  describeTimingMedications,
+} from '../../../../src/domain/summary/descriptions';
+import { buildAdherenceTable } from '../../../../src/domain/summary/tables';
 import {
   addMedication,
   changeMedication,
@@ -103,4 +107,25 @@ test('the typical day of a past period shows the schedule of that time', async (
   await diary.runCommand(15, changeMedication, { doses: [{ time: '09:00', amount: '1' }] });
   const { typicalDay } = await diary.summarizeRange({ from: '2026-05-08', to: '2026-05-14' });
   expect(typicalDay.scheduledTimes).toEqual(['08:00', '14:00']);
+});
+
+describe('a period before a change of strength', () => {
+  async function summarizeEarlierPeriod() {
+    const diary = await createDiary();
+    await diary.runCommand(15, changeMedication, { strength: '150 mg' });
+    return diary.summarizeRange({ from: '2026-05-08', to: '2026-05-14' });
+  }
+
+  test('labels its dose counts with the former strength', async () => {
+    const { rows } = buildAdherenceTable(await summarizeEarlierPeriod());
+    expect(rows[0][0]).toBe('Levodopa 100\u00A0mg');
+  });
+
+  test('names the former strength in the dose timing note', async () => {
+    const summary = await summarizeEarlierPeriod();
+    const timingSelection = { ...summary.timingSelection, isDefault: false };
+    expect(describeTimingMedications({ ...summary, timingSelection })).toBe(
+      'Counts Levodopa 100\u00A0mg.',
+    );
+  });
 });
