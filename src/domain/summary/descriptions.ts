@@ -1,6 +1,6 @@
 // The summary's sentences: notes beside the figures, and the spoken summary of each chart.
 
-import { formatCount, formatMedicationName } from '../labels';
+import { formatCount, formatMedicationName, joinMedicationName } from '../labels';
 import { toClockTime, type DayKey } from '../time/calendar';
 import { formatDay, formatDayRange, formatDuration } from '../time/format';
 import type { DayMarkKind, SummaryDay } from './days';
@@ -50,10 +50,11 @@ export function describeSymptoms({ symptoms }: Summary): string {
 
 /** Joins consecutive changes of the same status into one sentence: "Started A, B." */
 function describeChanges(changes: readonly MedicationChange[]): string {
-  const clauses = changes.map(({ kind, name, differences }, index) => {
-    if (kind === 'changed') return `${name}: ${differences.join('; ')}.`;
+  const clauses = changes.map(({ kind, name, strength, differences }, index) => {
+    const label = joinMedicationName(name, strength);
+    if (kind === 'changed') return `${label}: ${differences.join('; ')}.`;
     const prefix = changes[index - 1]?.kind === kind ? '' : `${STATUS_CHANGE_LABELS[kind]} `;
-    return `${prefix}${name}${changes[index + 1]?.kind === kind ? ',' : '.'}`;
+    return `${prefix}${label}${changes[index + 1]?.kind === kind ? ',' : '.'}`;
   });
   return clauses.join(' ');
 }

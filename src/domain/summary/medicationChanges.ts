@@ -3,10 +3,13 @@ import { getRevisionDay, listCourses } from '../medications/courses';
 import { listRegimenDoses } from '../medications/regimen';
 import type { Medication, Regimen, ScheduleRevision } from '../records/medication';
 import type { DayKey, DayRange } from '../time/calendar';
+import { getStrengthOnDay } from './strengthOnDay';
 
 export interface MedicationChange {
   day: DayKey;
   name: string;
+  /** `null` unless another medication has the same name. */
+  strength: string | null;
   kind: 'added' | 'started' | 'changed' | 'stopped' | 'restarted';
   /** What differs, for the kind `changed`. */
   differences: string[];
@@ -45,10 +48,17 @@ function listDifferences(before: Regimen, after: Regimen): string[] {
   return differences;
 }
 
-function listChanges(medication: Medication): MedicationChange[] {
+function hasDuplicateName({ id, name }: Medication, medications: readonly Medication[]): boolean {
+  return medications.some(
+    (other) => other.id !== id && other.name.toLowerCase() === name.toLowerCase(),
+  );
+}
+
+function listChanges(medication: Medication, includesStrength: boolean): MedicationChange[] {
   const changes: MedicationChange[] = [];
   function addChange(day: DayKey, kind: MedicationChange['kind'], differences: string[] = []) {
-    changes.push({ day, name: medication.name, kind, differences });
+    const strength = includesStrength ? getStrengthOnDay(medication, day) : null;
+    changes.push({ day, name: medication.name, strength, kind, differences });
   }
 
   let previous: ScheduleRevision | undefined;
@@ -80,7 +90,7 @@ export function listMedicationChanges(
   range: DayRange,
 ): MedicationChange[] {
   return medications
-    .flatMap(listChanges)
+    .flatMap((medication) => listChanges(medication, hasDuplicateName(medication, medications)))
     .filter(({ day }) => day >= range.from && day <= range.to)
     .sort((first, second) => Date.parse(first.day) - Date.parse(second.day));
 }

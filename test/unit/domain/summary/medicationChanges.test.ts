@@ -12,7 +12,12 @@ import {
   stopMedication,
 } from '../../../../src/services/commands/medicationCommands';
 import { loadSummary } from '../../../../src/services/report/loadSummary';
-import { getMayTime, TWO_WEEKS } from '../../../support/summarizeRecords';
+import {
+  factory,
+  getMayTime,
+  summarizeRecords,
+  TWO_WEEKS,
+} from '../../../support/summarizeRecords';
 
 const DRAFT = {
   name: 'Levodopa',
@@ -88,6 +93,14 @@ test('a typed end date is a stop on that date', async () => {
   const diary = await createDiary();
   await diary.runCommand(10, changeMedication, { endDate: '2026-05-14' });
   expect(await diary.listChanges()).toEqual(['2026-05-14 Stopped Levodopa.']);
+});
+
+test('a change names the strength when two medications share a name', async () => {
+  const summary = await summarizeRecords([
+    factory.buildMedication({ name: 'Madopar', strength: '125 mg', endDate: '2026-05-10' }),
+    factory.buildMedication({ name: 'madopar', strength: '62.5 mg' }),
+  ]);
+  expect(describeChangesByDay(summary)[0].text).toBe('Stopped Madopar 125 mg.');
 });
 
 test('a medication stopped before its start date lists nothing', async () => {
