@@ -7,6 +7,7 @@ import type { DayMarkKind, SummaryDay } from './days';
 import type { MedicationChange } from './medicationChanges';
 import { getStrengthOnDay } from './strengthOnDay';
 import type { Summary } from './summary';
+import { isolateDirection } from './textDirection';
 import { SECTION_TITLES } from './wording';
 
 const SEVERITY_NOTE = 'Severity is from 1 to 5.';
@@ -34,14 +35,18 @@ export function describeOtherDoses({ adherence }: Summary): string {
 export function describeTimingMedications({ timingSelection, range }: Summary): string {
   if (timingSelection.isDefault) return 'Counts all medications except patches.';
   if (timingSelection.selected.length === 0) return 'No medications are chosen.';
-  const names = timingSelection.selected.map((medication) =>
-    formatMedicationName(medication.name, getStrengthOnDay(medication, range.to)),
-  );
+  const names = timingSelection.selected.map((medication) => {
+    const strength = getStrengthOnDay(medication, range.to);
+    return formatMedicationName(
+      isolateDirection(medication.name),
+      strength && isolateDirection(strength),
+    );
+  });
   return `Counts ${names.join(', ')}.`;
 }
 
 export function describeSymptoms({ symptoms }: Summary): string {
-  const texts = symptoms.flatMap(({ otherTexts }) => otherTexts);
+  const texts = symptoms.flatMap(({ otherTexts }) => otherTexts).map(isolateDirection);
   if (texts.length === 0) return SEVERITY_NOTE;
   const remainingCount = texts.length - MAX_LISTED_OTHER_TEXTS;
   const suffix = remainingCount > 0 ? `; and ${remainingCount} more` : '';
@@ -51,7 +56,10 @@ export function describeSymptoms({ symptoms }: Summary): string {
 /** Joins consecutive changes of the same status into one sentence: "Started A, B." */
 function describeChanges(changes: readonly MedicationChange[]): string {
   const clauses = changes.map(({ kind, name, strength, differences }, index) => {
-    const label = joinMedicationName(name, strength);
+    const label = joinMedicationName(
+      isolateDirection(name),
+      strength && isolateDirection(strength),
+    );
     if (kind === 'changed') return `${label}: ${differences.join('; ')}.`;
     const prefix = changes[index - 1]?.kind === kind ? '' : `${STATUS_CHANGE_LABELS[kind]} `;
     return `${prefix}${label}${changes[index + 1]?.kind === kind ? ',' : '.'}`;
