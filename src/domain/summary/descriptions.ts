@@ -8,7 +8,7 @@ import type { MedicationChange } from './medicationChanges';
 import { getStrengthOnDay } from './strengthOnDay';
 import type { Summary } from './summary';
 import { isolateDirection } from './textDirection';
-import { SECTION_TITLES } from './wording';
+import { formatMeanMinutes, SECTION_TITLES } from './wording';
 
 const SEVERITY_NOTE = 'Severity is from 1 to 5.';
 const MAX_LISTED_OTHER_TEXTS = 5;
@@ -127,6 +127,6 @@ export function describeTypicalDay(summary: Summary): string {
     peakMinutes === 0
       ? 'no off time was logged.'
       : `the most off time was at ${peakHours.map(({ hour }) => formatHour(hour)).join(', ')}, ` +
-        `with ${peakMinutes.toFixed(1)} minutes per logged day.`;
+        `with ${formatMeanMinutes(peakMinutes)} minutes per logged day.`;
   return `${SECTION_TITLES.typicalDay}: ${peak} ${describeScheduledTimes(summary)}`;
 }

@@ -41,6 +41,11 @@ export function formatDenominator({ loggedDayCount }: OffAverage): string {
     : `over ${formatCount(loggedDayCount, 'logged day')}`;
 }
 
+/** Rounds half up to one decimal place. `toFixed` alone rounds 1.45 down. */
+export function formatMeanMinutes(minutes: number): string {
+  return (Math.round(minutes * 10) / 10).toFixed(1);
+}
+
 /** Rounds half up, except that only all is 100% and only none is 0%. */
 export function formatPercentage(count: number, total: number): string {
   if (total === 0) return NO_VALUE;

@@ -6,7 +6,7 @@ import type { MinuteSpan, SummaryDay } from '../days';
 import { formatHour } from '../descriptions';
 import type { TextTable } from '../tables';
 import type { TypicalDay } from '../typicalDay';
-import { formatDayOffTime } from '../wording';
+import { formatDayOffTime, formatMeanMinutes } from '../wording';
 
 function formatDayHeader(day: DayKey, changeDays: ReadonlySet<DayKey>): string {
   return `${formatDay(day, 'weekday')}${changeDays.has(day) ? ' (medication change)' : ''}`;
@@ -64,7 +64,7 @@ export function buildTypicalDayTable({ hours, scheduledTimes }: TypicalDay): Tex
     columns: ['Hour', 'Off minutes', 'Dose times'],
     rows: hours.map(({ hour, meanMinutes }) => [
       formatHour(hour),
-      meanMinutes.toFixed(1),
+      formatMeanMinutes(meanMinutes),
       scheduledTimes.filter((time) => Math.floor(toMinuteOfDay(time) / 60) === hour).join(', '),
     ]),
   };

@@ -1,9 +1,11 @@
 import {
   buildDailyBarsTable,
   buildDayGridTable,
+  buildTypicalDayTable,
 } from '../../../../src/domain/summary/charts/chartTables';
 import {
   describeDailyBars,
+  describeTypicalDay,
   describeUnstatedDays,
 } from '../../../../src/domain/summary/descriptions';
 import {
@@ -87,4 +89,24 @@ test('the typical day divides the minutes of each hour by the logged days', asyn
   ]);
   const meanMinutes = typicalDay.hours.map((hour) => hour.meanMinutes);
   expect(meanMinutes.slice(7, 12)).toEqual([0, 5, 20, 2.5, 0]);
+});
+
+describe('29 off minutes over 20 logged days round half up to 1.5', () => {
+  function summarizeTwentyDays() {
+    const symptoms = Array.from({ length: 20 }, (_value, index) =>
+      factory.buildSymptom(getMayTime(index + 1, '12:00')),
+    );
+    return summarizeRecords([...symptoms, buildMayOffPeriod(7, '08:00', '08:29')], {
+      range: { from: '2026-05-01', to: '2026-05-20' },
+    });
+  }
+
+  test('in the typical day table', async () => {
+    const { typicalDay } = await summarizeTwentyDays();
+    expect(buildTypicalDayTable(typicalDay).rows[8][1]).toBe('1.5');
+  });
+
+  test('in the spoken summary', async () => {
+    expect(describeTypicalDay(await summarizeTwentyDays())).toContain('with 1.5 minutes');
+  });
 });
