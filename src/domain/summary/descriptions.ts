@@ -1,6 +1,6 @@
 // The summary's sentences: notes beside the figures, and the spoken summary of each chart.
 
-import { formatCount, formatMedicationName, joinMedicationName } from '../labels';
+import { formatCount, formatMedicationName } from '../labels';
 import { toClockTime, type DayKey } from '../time/calendar';
 import { formatDay, formatDayRange, formatDuration } from '../time/format';
 import type { DayMarkKind, SummaryDay } from './days';
@@ -20,6 +20,10 @@ const STATUS_CHANGE_LABELS = {
   restarted: 'Restarted',
 };
 
+function formatIsolatedName(name: string, strength: string | null): string {
+  return formatMedicationName(isolateDirection(name), strength && isolateDirection(strength));
+}
+
 export function describeUnstatedDays({ days }: Summary): string {
   const dayCount = days.filter(({ status }) => status === 'not-stated').length;
   if (dayCount === 0) return 'Every logged day has an off period or “no off time”.';
@@ -35,13 +39,9 @@ export function describeOtherDoses({ adherence }: Summary): string {
 export function describeTimingMedications({ timingSelection, range }: Summary): string {
   if (timingSelection.isDefault) return 'Counts all medications except patches.';
   if (timingSelection.selected.length === 0) return 'No medications are chosen.';
-  const names = timingSelection.selected.map((medication) => {
-    const strength = getStrengthOnDay(medication, range.to);
-    return formatMedicationName(
-      isolateDirection(medication.name),
-      strength && isolateDirection(strength),
-    );
-  });
+  const names = timingSelection.selected.map((medication) =>
+    formatIsolatedName(medication.name, getStrengthOnDay(medication, range.to)),
+  );
   return `Counts ${names.join(', ')}.`;
 }
 
@@ -56,10 +56,7 @@ export function describeSymptoms({ symptoms }: Summary): string {
 /** Joins consecutive changes of the same status into one sentence: "Started A, B." */
 function describeChanges(changes: readonly MedicationChange[]): string {
   const clauses = changes.map(({ kind, name, strength, differences }, index) => {
-    const label = joinMedicationName(
-      isolateDirection(name),
-      strength && isolateDirection(strength),
-    );
+    const label = formatIsolatedName(name, strength);
     if (kind === 'changed') return `${label}: ${differences.join('; ')}.`;
     const prefix = changes[index - 1]?.kind === kind ? '' : `${STATUS_CHANGE_LABELS[kind]} `;
     return `${prefix}${label}${changes[index + 1]?.kind === kind ? ',' : '.'}`;

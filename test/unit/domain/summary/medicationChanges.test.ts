@@ -100,7 +100,7 @@ test('a change names the strength when two medications share a name', async () =
     factory.buildMedication({ name: 'Madopar', strength: '125 mg', endDate: '2026-05-10' }),
     factory.buildMedication({ name: 'madopar', strength: '62.5 mg' }),
   ]);
-  expect(describeChangesByDay(summary)[0].text).toBe('Stopped Madopar 125 mg.');
+  expect(describeChangesByDay(summary)[0].text).toBe('Stopped Madopar 125\u00A0mg.');
 });
 
 test('a medication stopped before its start date lists nothing', async () => {
