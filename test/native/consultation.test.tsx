@@ -88,6 +88,28 @@ test('the grid of a long period pages by two weeks', async () => {
   expect(screen.getByLabelText(/^Day by day, 23 Apr – 6 May 2026/)).toBeOnTheScreen();
 });
 
+test('the medication changes stay visible when their last page is removed', async () => {
+  const medications = [11, 12, 13, 14, 15, 16].map((dayOfMonth) =>
+    factory.buildMedication({
+      name: `Drug ${dayOfMonth}`,
+      enteredAt: `2026-05-${dayOfMonth}T08:00Z`,
+    }),
+  );
+  await openConsultation({ records: [...RECORDS, ...medications] });
+  await pressControl('Medication changes');
+  await pressControl('Earlier changes');
+
+  await pressControl('Health', 'tab');
+  await pressControl(/^Medications/);
+  await pressControl(/^Drug 11/);
+  await pressControl(/^Delete/);
+  await pressControl('Yes, delete');
+  await pressControl('Back');
+  await pressControl('Consultation', 'tab');
+
+  expect(await screen.findByText('Entered in the diary: Levodopa.')).toBeOnTheScreen();
+});
+
 test('deselecting a medication removes its doses from dose timing', async () => {
   await openConsultation();
   await pressControl('Dose timing');

@@ -21,8 +21,10 @@ export function Paginated<Item>({
   formatLabel,
   children,
 }: PaginatedProps<Item>) {
-  const [pageIndex, setPageIndex] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState(0);
   const pageCount = Math.ceil(items.length / pageSize);
+  // `items` can shrink while a later page is selected.
+  const pageIndex = Math.min(selectedIndex, pageCount - 1);
   const pageItems = items.slice(pageIndex * pageSize, (pageIndex + 1) * pageSize);
   return (
     <>
@@ -32,7 +34,7 @@ export function Paginated<Item>({
           label={formatLabel?.(pageItems) ?? `Page ${pageIndex + 1} of ${pageCount}`}
           hasEarlier={pageIndex < pageCount - 1}
           hasLater={pageIndex > 0}
-          onStep={(direction) => setPageIndex(pageIndex - direction)}
+          onStep={(direction) => setSelectedIndex(pageIndex - direction)}
         />
       )}
       {children(pageItems)}
