@@ -127,6 +127,29 @@ test('a taken dose moved past midnight is not pending that night', async () => {
   expect(await listPendingTimes(NEXT_DAY)).toEqual([]);
 });
 
+describe('when one of several moved times crosses midnight', () => {
+  test('a taken dose is not pending at its later time', async () => {
+    const { logDose, changeTimes, listPendingTimes } = await openDiary(['08:00', '16:00', '23:00']);
+    await logDose('08:00');
+    await changeTimes('08:15', ['00:00', '09:00', '17:00']);
+    expect(await listPendingTimes()).toEqual(['17:00']);
+  });
+
+  test('an untaken dose stays pending at its earlier time', async () => {
+    const { logDose, changeTimes, listPendingTimes } = await openDiary(['00:00', '08:00', '16:00']);
+    await logDose('08:00');
+    await changeTimes('10:00', ['07:00', '15:00', '23:00']);
+    expect(await listPendingTimes()).toEqual(['15:00', '23:00']);
+  });
+});
+
+test('a taken dose moved past midnight is not pending when a time is also added', async () => {
+  const { logDose, changeTimes, listPendingTimes } = await openDiary(['23:30']);
+  await logDose('23:30');
+  await changeTimes('23:40', ['00:15', '12:00']);
+  expect(await listPendingTimes(NEXT_DAY)).toEqual(['12:00']);
+});
+
 test('a skipped dose is pending at its new time', async () => {
   const { logDose, changeTimes, listPendingTimes } = await openDiary();
   await logDose('08:00', { status: 'skipped' });
