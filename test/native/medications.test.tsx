@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { saveReminderPreferences } from '../../src/services/reminders/reminderPreferences';
 import { factory, TEST_USER_ID } from '../support/createTestPlatform';
 import { pressControl, renderApp, waitForStoredText } from '../support/renderApp';
 
@@ -240,6 +241,22 @@ describe('a response to the 08:00 reminder', () => {
   test('Taken a day later is refused', async () => {
     await launchByTaken('2026-05-05T08:02');
     expect(await screen.findByText(/out of date/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['19:45', /Snoozed until 19:55/],
+    ['19:55', /could not be snoozed/],
+  ])("Snooze at %s never repeats as the next day's reminder", async (time, expectedText) => {
+    await renderApp({
+      now: `2026-05-04T${time}`,
+      records: [levodopa],
+      async beforeLaunch({ platform, controls }) {
+        const preferences = { isEnabled: true, showsNames: false, hasChosen: true };
+        await saveReminderPreferences(platform.storage, TEST_USER_ID, preferences);
+        controls.respondToReminder({ ...takenResponse, action: 'snooze' });
+      },
+    });
+    expect(await screen.findByTestId('toast')).toHaveTextContent(expectedText);
   });
 
   test('a question left open for a day logs nothing', async () => {

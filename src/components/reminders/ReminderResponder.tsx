@@ -5,7 +5,7 @@ import { usePlatform } from '../../contexts/PlatformContext';
 import { useToaster } from '../../contexts/ToastContext';
 import type { Round } from '../../domain/adherence/rounds';
 import { formatRoundTitle } from '../../domain/reminders/content';
-import { resolveReminder } from '../../domain/reminders/resolveReminder';
+import { isDeliveryForRound, resolveReminder } from '../../domain/reminders/resolveReminder';
 import { createSnooze } from '../../domain/reminders/snoozes';
 import { getLocalDay, getLocalTime, type Instant } from '../../domain/time/calendar';
 import { useLogFeedback } from '../../hooks/useLogFeedback';
@@ -46,7 +46,9 @@ export function ReminderResponder({ canShowSheet, onOpen }: ReminderResponderPro
   async function snoozeRound(round: Round) {
     const snooze = createSnooze(round, clock.now());
     const snoozeTime = getLocalTime(snooze.at, clock);
-    if (await service.snoozeRound(snooze)) toaster.showSuccess(`Snoozed until ${snoozeTime}`);
+    // A repeat that resolved to the next day's round would make its Taken log that round.
+    const isSnoozed = isDeliveryForRound(round, snooze.at) && (await service.snoozeRound(snooze));
+    if (isSnoozed) toaster.showSuccess(`Snoozed until ${snoozeTime}`);
     else toaster.showError('That reminder could not be snoozed, so it will not repeat.');
   }
 

@@ -40,6 +40,13 @@ test("yesterday's reminder does not resolve to today's round", () => {
   expect(resolveResponse('08:00', '10T08:00', '11T08:05')).toEqual({ state: 'out-of-date' });
 });
 
+test.each([
+  ['06:29', 'late'],
+  ['06:30', 'out-of-date'],
+])("at %s, yesterday's 08:00 reminder is %s", (time, expected) => {
+  expect(resolveResponse('08:00', '10T08:00', `11T${time}`).state).toBe(expected);
+});
+
 test('a reminder for a time that is no longer scheduled is out of date', () => {
   expect(resolveResponse('09:00', '10T09:00', '10T09:01')).toEqual({ state: 'out-of-date' });
 });
