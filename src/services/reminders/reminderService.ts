@@ -97,7 +97,9 @@ function createReminderService({ userId, repository, sync }: Account, platform: 
     const unsubscribeFromDiary = repository.store.subscribe(() => {
       if (!store.getState().preferences?.isEnabled) return;
       clearTimeout(timer);
-      timer = startTimer();
+      // A pull can finish in the background, where the timer would not fire.
+      if (lifecycle.getVisibility() === 'background') void refreshReminders();
+      else timer = startTimer();
     });
     // Timers pause in the background, and the time zone or permission can change there.
     const unsubscribeFromLifecycle = lifecycle.subscribe(() => void refreshReminders());

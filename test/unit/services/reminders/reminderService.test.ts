@@ -93,6 +93,16 @@ describe('watching the diary', () => {
     expect(advanceTime(DAY_MS)).toEqual([]);
   });
 
+  test('a change stored in the background applies without waiting for the timer', async () => {
+    const { context, service, lifecycle, medicationIds, advanceTime } =
+      await openReminderDiary(DRAFTS);
+    service.watchDiary();
+    lifecycle.getVisibility.mockReturnValue('background');
+    await changeMedication(context, medicationIds[0], buildMedicationDraft(['09:30']));
+    await jest.advanceTimersByTimeAsync(0);
+    expect(listClockTimes(advanceTime(DAY_MS))).toEqual(['09:30']);
+  });
+
   test('a logging command makes no notification call', async () => {
     const { context, service, notifications } = await openReminderDiary(DRAFTS);
     service.watchDiary();
