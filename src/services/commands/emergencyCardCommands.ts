@@ -1,6 +1,7 @@
 import { createInitialCardFields, type CardFields } from '../../domain/emergency/card';
 import { createCardInput, type CardDraft } from '../../domain/emergency/cardDraft';
 import { phrasesInput, type PhrasesDraft } from '../../domain/emergency/phrases';
+import { pickChangedFields } from '../../domain/input/changedFields';
 import { parseDraft } from '../../domain/input/draft';
 import type { PhoneRegion } from '../../domain/input/phone';
 import { EMERGENCY_CARD_ID, type EmergencyCard } from '../../domain/records/emergencyCard';
@@ -25,6 +26,10 @@ async function storeChanges(
     ...createInitialCardFields(profile?.displayName),
     id: EMERGENCY_CARD_ID,
   };
+  // An unedited initial card would replace one from another device that is not pulled yet.
+  if (!emergencyCard && Object.keys(pickChangedFields(card, changes)).length === 0) {
+    return createSuccess(undefined);
+  }
   await context.repository.save([{ entity: 'emergencyCard', record: { ...card, ...changes } }]);
   return createSuccess(undefined);
 }

@@ -5,6 +5,7 @@ import {
   saveSpeechPhrases,
   updateEmergencyCard,
 } from '../../../../src/services/commands/emergencyCardCommands';
+import { factory } from '../../../support/loggingDiary';
 
 let context;
 
@@ -71,6 +72,7 @@ describe('phrases', () => {
   });
 
   test('removing every phrase restores the defaults', async () => {
+    await saveSpeechPhrases(context, createPhrasesDraft('Help me'));
     await saveSpeechPhrases(context, createPhrasesDraft(''));
     expect(listPhrases(getCard())[0]).toBe(
       "I have Parkinson's. I am not drunk. Please give me time.",
@@ -91,4 +93,15 @@ test.each([
   const { refusal } = await runCommand();
   expect(refusal.code).toBe('restoring');
   expect(getCard()).toBeNull();
+});
+
+test('an unchanged save of the initial card keeps a card that has not been pulled yet', async () => {
+  const diary = await createMemoryDiary({ now: '2026-05-04T12:00Z' });
+  const remoteCard = factory.buildEmergencyCard({ allergies: 'Penicillin' });
+  diary.server.seedRecords(diary.account.userId, [remoteCard]);
+
+  await updateEmergencyCard(diary.context, {}, 'GB');
+  await diary.account.sync.syncNow();
+
+  expect(diary.account.repository.store.getState().emergencyCard).toEqual(remoteCard.record);
 });
