@@ -8,9 +8,15 @@ export function sortByIds<Item extends { id: string }>(
   return [...items].sort((first, second) => getRank(first) - getRank(second));
 }
 
-/** Sets each item's `order` to its index. An item that already has it keeps its identity. */
-export function assignOrder<Item extends { order: number }>(items: readonly Item[]): Item[] {
-  return items.map((item, index) => (item.order === index ? item : { ...item, order: index }));
+/** Numbers `items` from `firstOrder`. An item whose `order` is unchanged keeps its identity. */
+export function assignOrder<Item extends { order: number }>(
+  items: readonly Item[],
+  firstOrder = 0,
+): Item[] {
+  return items.map((item, index) => {
+    const order = firstOrder + index;
+    return item.order === order ? item : { ...item, order };
+  });
 }
 
 /** Returns the `order` of an item appended to `items`, which are ascending by `order`. */

@@ -10,8 +10,12 @@ import { parseDraft } from '../../domain/input/draft';
 import type { PhoneRegion } from '../../domain/input/phone';
 import type { Contact, MessageTemplate } from '../../domain/records/contact';
 import { createTombstone } from '../../domain/records/entities';
+import { MAX_ORDER } from '../../domain/records/limits';
 import { createFailure, createSuccess, type Result } from '../../domain/refusal';
 import { createRecordFields, defineCommand, type CommandContext } from './command';
+
+/** Sorts a contact added during a restore after the contacts that have not arrived yet. */
+const MIN_ORDER_DURING_RESTORE = MAX_ORDER / 2;
 
 const CONTACT_NOT_FOUND = createFailure({
   code: 'not-found',
@@ -35,10 +39,11 @@ export const addContact = defineCommand(
   async (context, draft: ContactDraft, region: PhoneRegion | null) => {
     const parsed = parseDraft(createContactInput(region), draft);
     if (!parsed.ok) return parsed;
+    const minOrder = context.hasReferenceData() ? 0 : MIN_ORDER_DURING_RESTORE;
     return storeContact(context, {
       ...createRecordFields(context),
       ...parsed.value,
-      order: getNextOrder(context.repository.store.getState().contacts),
+      order: Math.max(minOrder, getNextOrder(context.repository.store.getState().contacts)),
       messageTemplates: [],
     });
   },
@@ -65,10 +70,10 @@ export const deleteContact = defineCommand(async (context, contactId: string) =>
   return createSuccess(undefined);
 });
 
-/** Saves only the contacts whose `order` changes. */
+/** Keeps the lowest `order` in use, and saves only the contacts whose `order` changes. */
 export const reorderContacts = defineCommand(async (context, orderedIds: readonly string[]) => {
   const { contacts } = context.repository.store.getState();
-  const changes = assignOrder(sortByIds(contacts, orderedIds))
+  const changes = assignOrder(sortByIds(contacts, orderedIds), contacts[0]?.order)
     .filter((contact) => !contacts.includes(contact))
     .map((record) => ({ entity: 'contacts' as const, record }));
   await context.repository.save(changes);

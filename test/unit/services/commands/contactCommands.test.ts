@@ -8,6 +8,7 @@ import {
   saveMessage,
   updateContact,
 } from '../../../../src/services/commands/contactCommands';
+import { factory } from '../../../support/loggingDiary';
 
 const DRAFT = { name: 'Helen', phone: '020 7946 0123', relation: '', isEmergency: false };
 
@@ -95,6 +96,32 @@ describe('contacts', () => {
     const save = jest.spyOn(context.repository, 'save');
     await reorderContacts(context, [ids[0], ids[2], ids[1]]);
     expect(save.mock.lastCall[0].map(({ record }) => record.name)).toEqual(['Cal', 'Ben']);
+  });
+});
+
+describe('contacts added before the restore', () => {
+  const RESTORED_CONTACTS = [
+    factory.buildContact({ name: 'Ann', order: 0 }),
+    factory.buildContact({ name: 'Ben', order: 1 }),
+  ];
+
+  beforeEach(() => {
+    context.hasReferenceData = () => false;
+  });
+
+  test('follow the restored ones', async () => {
+    await createContact('Cal');
+    await createContact('Dee');
+    await context.repository.save(RESTORED_CONTACTS);
+    expect(getNames()).toEqual(['Ann', 'Ben', 'Cal', 'Dee']);
+  });
+
+  test('follow the restored ones after they are reordered', async () => {
+    const calId = await createContact('Cal');
+    const deeId = await createContact('Dee');
+    await reorderContacts(context, [deeId, calId]);
+    await context.repository.save(RESTORED_CONTACTS);
+    expect(getNames()).toEqual(['Ann', 'Ben', 'Dee', 'Cal']);
   });
 });
 
