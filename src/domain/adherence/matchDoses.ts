@@ -1,4 +1,5 @@
 import { listPeriodMedications, selectDoseLogs } from '../medications/periodMedications';
+import { getEntryInstant } from '../medications/status';
 import type { DiaryEvents, DoseLog } from '../records/events';
 import type { Medication } from '../records/medication';
 import { sliceEvents } from '../records/sliceEvents';
@@ -54,7 +55,7 @@ function attachLogs(
 }
 
 function isUnmatchedBeforeEntry({ medication, at, takenLog }: ScheduledDose): boolean {
-  return !takenLog && at < (medication.scheduleHistory[0]?.effectiveAt ?? 0);
+  return !takenLog && at < getEntryInstant(medication);
 }
 
 /** Matches each medication's logs to its scheduled doses, one to one. */

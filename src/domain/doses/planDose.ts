@@ -1,11 +1,14 @@
 import { MATCH_WINDOW_MINUTES } from '../adherence/matchMinutes';
 import { findNextRound, type Round } from '../adherence/rounds';
 import type { ScheduledDose } from '../adherence/scheduledDoses';
+import { hasMatchWindowClosed } from '../adherence/scheduleResolver';
 import { listRegimenDoses } from '../medications/regimen';
+import { getEntryInstant } from '../medications/status';
 import type { Medication, Regimen } from '../records/medication';
 import {
   getElapsedMinutes,
   getLocalTime,
+  MINUTE_MS,
   MINUTES_PER_DAY,
   toEpochMinute,
   toMinuteOfDay,
@@ -66,6 +69,21 @@ export function planScheduledDose(scheduledDose: ScheduledDose, takenAt: Instant
   return { medication, amount: getDefaultAmount(medication, takenAt, time), scheduledDose };
 }
 
+/** A time before entry has no round until a log that names no scheduled dose matches it. */
+function isNearerToTimeBeforeEntry(
+  { medication, time, at }: ScheduledDose,
+  takenAt: Instant,
+): boolean {
+  const enteredAt = getEntryInstant(medication);
+  if (hasMatchWindowClosed(enteredAt, takenAt)) return false;
+  return medication.scheduledTimes.some((otherTime) => {
+    const gapMinutes =
+      (toMinuteOfDay(time) - toMinuteOfDay(otherTime) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+    const earlierAt = at - gapMinutes * MINUTE_MS;
+    return earlierAt < enteredAt && takenAt - earlierAt < at - takenAt;
+  });
+}
+
 /** Plans a dose of `medication` alone: its pending scheduled dose if one is near, else an extra. */
 export function planDose(
   medication: Medication,
@@ -78,7 +96,9 @@ export function planDose(
     pendingDoses: round.pendingDoses.filter((dose) => dose.medication.id === medication.id),
   }));
   const scheduledDose = findCurrentRound(medicationRounds, takenAt)?.pendingDoses[0];
-  if (scheduledDose) return planScheduledDose(scheduledDose, takenAt);
+  if (scheduledDose && !isNearerToTimeBeforeEntry(scheduledDose, takenAt)) {
+    return planScheduledDose(scheduledDose, takenAt);
+  }
 
   const time = getLocalTime(takenAt, zone);
   return { medication, amount: getDefaultAmount(medication, takenAt, time), scheduledDose: null };

@@ -21,9 +21,12 @@ export function getMedicationStatus(medication: Medication, today: DayKey): Medi
   return medication.startDate > today ? 'upcoming' : 'active';
 }
 
+export function getEntryInstant({ scheduleHistory }: Medication): Instant {
+  return scheduleHistory[0]?.effectiveAt ?? 0;
+}
+
 /** Orders medications by the time of entry, which is the same on every device. */
 export function compareMedications(first: Medication, second: Medication): number {
-  const getEntryInstant = ({ scheduleHistory }: Medication) => scheduleHistory[0]?.effectiveAt ?? 0;
   return getEntryInstant(first) - getEntryInstant(second) || (first.id < second.id ? -1 : 1);
 }
 

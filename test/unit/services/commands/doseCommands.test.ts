@@ -2,6 +2,8 @@ import { createTombstone } from '../../../../src/domain/records/entities';
 import { logDoses, logRound, saveDoseLog } from '../../../../src/services/commands/doseCommands';
 import { changeMedication } from '../../../../src/services/commands/medicationCommands';
 import { factory, openLoggingDiary } from '../../../support/loggingDiary';
+import { openMedicationDiary } from '../../../support/medicationDiary';
+import { buildMedicationDraft } from '../../../support/medicationDraft';
 
 const NOW = '2027-06-10T06:20Z';
 const MORNING_ROUND = { day: '2027-06-10', time: '06:00' };
@@ -27,6 +29,21 @@ describe('logDoses', () => {
     await logDoses(context, { doses });
     expect((await readEvents()).doseLogs).toMatchObject([{ amount, scheduledTime }]);
   });
+
+  test.each([
+    ['06:05', ['07:30']],
+    ['06:35', []],
+  ])(
+    'at %s, after entry at 06:00, leaves %j of 05:30 and 07:30 pending',
+    async (time, expected) => {
+      const draft = buildMedicationDraft(['05:30', '07:30']);
+      const { context, clock, id, listDoses } = await openMedicationDiary(draft);
+      clock.setTime(`2026-06-01T${time}Z`);
+      await logDoses(context, { doses: [{ medicationId: id }] });
+      const pendingDoses = (await listDoses('01')).filter((dose) => !dose.settlingLog);
+      expect(pendingDoses.map((dose) => dose.time)).toEqual(expected);
+    },
+  );
 
   test('uses an amount that changed after the scheduled time', async () => {
     const { context, readEvents } = await openLoggingDiary(NOW, [levodopa]);
