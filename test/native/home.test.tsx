@@ -117,6 +117,21 @@ describe('the dose sheet', () => {
     expectTimelineRow('09:00', 'Levodopa 100 mg');
   });
 
+  test('keeps the chosen time when the month ends', async () => {
+    const { platform, controls } = await renderApp({
+      now: '2026-05-31T23:59',
+      records: medications,
+    });
+    await pressControl('Took dose');
+    await pressControl('Other time');
+    await pressControl('2 h ago');
+
+    platform.clock.setTime('2026-06-01T00:00');
+    await act(async () => controls.setVisibility('active'));
+
+    expect(screen.getByText('Taken at 21:59 yesterday')).toBeOnTheScreen();
+  });
+
   test('logs another amount', async () => {
     await renderHome('09:00');
     await pressControl('Took dose');
