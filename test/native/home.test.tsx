@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { factory } from '../support/createTestPlatform';
+import { factory, TEST_USER_ID } from '../support/createTestPlatform';
 import { buildFourMedications } from '../support/fourMedications';
 import { pressControl, renderApp } from '../support/renderApp';
 
@@ -172,4 +172,35 @@ test('Home turns over to the new day on return to the foreground', async () => {
   platform.clock.setTime('2026-05-21T00:01');
   await act(async () => controls.setVisibility('active'));
   expect(screen.getByTestId('today-off-total')).toHaveTextContent('0:00');
+});
+
+describe('while the current month is damaged', () => {
+  async function renderDamagedHome() {
+    const { platform, server, relaunchApp } = await renderHome('03:00', [
+      factory.buildDose(levodopa, '2026-04-30T21:04Z'),
+      factory.buildDose(levodopa, '2026-05-20T02:30Z'),
+    ]);
+    await platform.storage.setMany([[`diary/${TEST_USER_ID}/records/2026-05`, '{"len']]);
+    server.setReachable(false);
+    await relaunchApp();
+  }
+
+  test('Home does not name a dose of the previous month as the last', async () => {
+    await renderDamagedHome();
+    expect(screen.queryAllByText(/^Last dose logged/).length).toBe(0);
+  });
+
+  test('the dose sheet does not name a dose of the previous month as the last', async () => {
+    await renderDamagedHome();
+    await pressControl('Took dose');
+    expect(screen.queryAllByText(/^Last logged/).length).toBe(0);
+  });
+
+  test('the dose sheet names a dose logged since the damage', async () => {
+    await renderDamagedHome();
+    await pressControl('Took dose');
+    await pressControl(/^Log Levodopa/);
+    await pressControl('Took dose');
+    expect(screen.getByText('Last logged 03:00')).toBeOnTheScreen();
+  });
 });

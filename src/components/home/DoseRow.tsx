@@ -3,22 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { ScheduledDose } from '../../domain/adherence/scheduledDoses';
-import {
-  findLastTakenDose,
-  formatLastLogged,
-  formatNoRecentLog,
-} from '../../domain/doses/lastLogged';
+import { formatLastLogged, formatNoRecentLog } from '../../domain/doses/lastLogged';
 import { listDayDoses, type PlannedDose } from '../../domain/doses/planDose';
 import { formatDoseAmount, formatMedicationName } from '../../domain/labels';
 import type { Medication } from '../../domain/records/medication';
-import { listRecentMonths } from '../../domain/time/calendar';
-import { useSyncState } from '../../hooks/useSyncState';
-import { hasIncompleteMonth } from '../../services/completeness';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 import type { DoseSchedule } from './useDoseSchedule';
+import { useLastTakenDose } from './useLastTakenDose';
 
 const STATUS_ICONS = { taken: 'checkmark-circle', skipped: 'remove-circle-outline' } as const;
 
@@ -33,9 +27,9 @@ function findStatus(dayDoses: readonly ScheduledDose[], time: string) {
   return dayDoses.find((dose) => dose.time === time)?.settlingLog?.status;
 }
 
-function useLastLoggedText(medication: Medication, { doseLogs, today }: DoseSchedule): string {
-  const isRestoring = useSyncState((state) => hasIncompleteMonth(state, listRecentMonths(today)));
-  const log = findLastTakenDose(doseLogs, medication.id);
+function useLastLoggedText(medication: Medication, schedule: DoseSchedule): string {
+  const { today } = schedule;
+  const { log, isRestoring } = useLastTakenDose(schedule, medication.id);
   if (log) return formatLastLogged(log, today);
   return isRestoring
     ? 'Earlier doses are still being restored'

@@ -1,5 +1,4 @@
 import { findFeaturedRound } from '../../domain/doses/featuredRound';
-import { findLastTakenDose } from '../../domain/doses/lastLogged';
 import type { DiaryEvents } from '../../domain/records/events';
 import { formatEventTime } from '../../domain/time/eventTime';
 import { useRecentEvents } from '../../hooks/useRecentEvents';
@@ -9,13 +8,14 @@ import { NoMedications } from './NoMedications';
 import { RoundCard } from './RoundCard';
 import { RoundFooter } from './RoundFooter';
 import { useDoseSchedule, type DoseSchedule } from './useDoseSchedule';
+import { useLastTakenDose } from './useLastTakenDose';
 
-function LastDoseText({ schedule: { doseLogs, today } }: { schedule: DoseSchedule }) {
-  const log = findLastTakenDose(doseLogs);
+function LastDoseText({ schedule }: { schedule: DoseSchedule }) {
+  const { log } = useLastTakenDose(schedule);
   if (!log) return null;
   return (
     <AppText variant="caption" tone="muted">
-      Last dose logged at {formatEventTime(log.takenAt, log.offsetMinutes, today)}
+      Last dose logged at {formatEventTime(log.takenAt, log.offsetMinutes, schedule.today)}
     </AppText>
   );
 }
