@@ -2,7 +2,12 @@ import { MATCH_WINDOW_MINUTES } from '../adherence/matchMinutes';
 import type { DoseLog } from '../records/events';
 import { MINUTES_PER_DAY, toEpochDay, toEpochMinute, toMinuteOfDay } from '../time/calendar';
 
-function isNearScheduledTime({ scheduledDay, scheduledTime, takenAt, offsetMinutes }: DoseLog) {
+export function isNearScheduledTime({
+  scheduledDay,
+  scheduledTime,
+  takenAt,
+  offsetMinutes,
+}: DoseLog) {
   if (scheduledDay === null || scheduledTime === null) return false;
   const scheduledMinute = toEpochDay(scheduledDay) * MINUTES_PER_DAY + toMinuteOfDay(scheduledTime);
   return Math.abs(toEpochMinute(takenAt) + offsetMinutes - scheduledMinute) <= MATCH_WINDOW_MINUTES;

@@ -1,4 +1,4 @@
-import { logDoses } from '../../../../src/services/commands/doseCommands';
+import { logDoses, saveDoseLog } from '../../../../src/services/commands/doseCommands';
 import {
   changeMedication,
   resumeMedication,
@@ -103,6 +103,39 @@ test('a dose taken early and moved before its old time is settled', async () => 
   await logDose('07:30');
   await changeTimes('07:45', ['10:00']);
   expect(await listPendingTimes()).toEqual([]);
+});
+
+describe('a dose added in History at 07:30, before 08:00 moves to 10:00,', () => {
+  async function moveAfterHistoryLog(otherTimes: string[]) {
+    const diary = await openDiary([...otherTimes, '08:00']);
+    diary.clock.setTime(`${DAY}T07:30Z`);
+    await saveDoseLog(diary.context, {
+      medicationId: diary.id,
+      takenAt: diary.clock.now(),
+      amount: '1',
+      status: 'taken',
+      note: '',
+    });
+    await diary.changeTimes('07:45', [...otherTimes, '10:00']);
+    return diary;
+  }
+
+  test('settles the new time', async () => {
+    const { listPendingTimes } = await moveAfterHistoryLog([]);
+    expect(await listPendingTimes()).toEqual([]);
+  });
+
+  test('leaves the new time pending if it settles another dose', async () => {
+    const { listPendingTimes } = await moveAfterHistoryLog(['07:15']);
+    expect(await listPendingTimes()).toEqual(['10:00']);
+  });
+});
+
+test('an extra dose near an already removed time leaves the new time pending', async () => {
+  const { logDose, changeTimes, listPendingTimes } = await openDiary();
+  await changeTimes('06:15', ['11:00']);
+  await logDose('08:00');
+  expect(await listPendingTimes()).toEqual(['11:00']);
 });
 
 test('a dose logged under its old time after the move is settled', async () => {
