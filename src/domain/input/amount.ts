@@ -6,8 +6,8 @@ import { normalizeCharacters } from './normalizeCharacters';
 const MAX_DECIMAL_PLACES = 4;
 
 const DECIMAL_PATTERN = /^(\d+\.?|\d*\.\d+)$/;
-/** Single digits only: "25/100" is a strength, and "11/2" is more likely "1 1/2" than 5.5. */
-const FRACTION_PATTERN = /^(?:(\d+)(?: | ?[-+] ?))?(\d) ?\/ ?(\d)$/;
+/** Small fractions only: "25/100" is a strength, and "11/2" is more likely "1 1/2" than 5.5. */
+const FRACTION_PATTERN = /^(?:(\d+)(?: | ?[-+] ?))?(\d) ?\/ ?(1?\d)$/;
 /** In "1,000" the comma can be a thousands separator or a decimal separator. */
 const AMBIGUOUS_COMMA_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
 
