@@ -1,5 +1,6 @@
 import type { DoseLog, Symptom, SymptomType } from './records/events';
 import type { Medication, MedicationForm } from './records/medication';
+import { isolateDirection } from './textDirection';
 
 interface Dose {
   medication: Pick<Medication, 'name' | 'strength' | 'form'>;
@@ -72,7 +73,8 @@ export function joinMedicationName(name: string, strength: string | null): strin
 
 /** Returns the name and strength for the screen and for print. */
 export function formatMedicationName(name: string, strength: string | null): string {
-  return joinMedicationName(bindNumbersToUnits(name), strength && bindNumbersToUnits(strength));
+  const formatPart = (text: string) => isolateDirection(bindNumbersToUnits(text));
+  return joinMedicationName(formatPart(name), strength && formatPart(strength));
 }
 
 /** Formats a dose as "Levodopa 100 mg, 1½ tablets". */

@@ -1,13 +1,13 @@
 // The summary's sentences: notes beside the figures, and the spoken summary of each chart.
 
 import { formatCount, formatMedicationName } from '../labels';
+import { isolateDirection } from '../textDirection';
 import { toClockTime, type DayKey } from '../time/calendar';
 import { formatDay, formatDayRange, formatDuration } from '../time/format';
 import type { DayMarkKind, SummaryDay } from './days';
 import type { MedicationChange } from './medicationChanges';
 import { getStrengthOnDay } from './strengthOnDay';
 import type { Summary } from './summary';
-import { isolateDirection } from './textDirection';
 import { formatMeanMinutes, SECTION_TITLES } from './wording';
 
 const SEVERITY_NOTE = 'Severity is from 1 to 5.';
@@ -19,10 +19,6 @@ const STATUS_CHANGE_LABELS = {
   stopped: 'Stopped',
   restarted: 'Restarted',
 };
-
-function formatIsolatedName(name: string, strength: string | null): string {
-  return formatMedicationName(isolateDirection(name), strength && isolateDirection(strength));
-}
 
 export function describeUnstatedDays({ days }: Summary): string {
   const dayCount = days.filter(({ status }) => status === 'not-stated').length;
@@ -40,7 +36,7 @@ export function describeTimingMedications({ timingSelection, range }: Summary): 
   if (timingSelection.isDefault) return 'Counts all medications except patches.';
   if (timingSelection.selected.length === 0) return 'No medications are chosen.';
   const names = timingSelection.selected.map((medication) =>
-    formatIsolatedName(medication.name, getStrengthOnDay(medication, range.to)),
+    formatMedicationName(medication.name, getStrengthOnDay(medication, range.to)),
   );
   return `Counts ${names.join(', ')}.`;
 }
@@ -56,7 +52,7 @@ export function describeSymptoms({ symptoms }: Summary): string {
 /** Joins consecutive changes of the same status into one sentence: "Started A, B." */
 function describeChanges(changes: readonly MedicationChange[]): string {
   const clauses = changes.map(({ kind, name, strength, differences }, index) => {
-    const label = formatIsolatedName(name, strength);
+    const label = formatMedicationName(name, strength);
     if (kind === 'changed') return `${label}: ${differences.join('; ')}.`;
     const prefix = changes[index - 1]?.kind === kind ? '' : `${STATUS_CHANGE_LABELS[kind]} `;
     return `${prefix}${label}${changes[index + 1]?.kind === kind ? ',' : '.'}`;

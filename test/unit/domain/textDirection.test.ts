@@ -1,15 +1,20 @@
+import { formatMedicationName } from '../../../src/domain/labels';
 import {
   describeChangesByDay,
   describeSymptoms,
   describeTimingMedications,
-} from '../../../../src/domain/summary/descriptions';
-import { factory, getMayTime, summarizeRecords } from '../../../support/summarizeRecords';
+} from '../../../src/domain/summary/descriptions';
+import { factory, getMayTime, summarizeRecords } from '../../support/summarizeRecords';
 
 describe.each([
   ['Hebrew', 'דופיקר'],
   ['Arabic', 'سينيميت'],
 ])('%s text is directionally isolated', (_script, text) => {
   const isolatedText = `\u2068${text}\u2069`;
+
+  test('before a strength', () => {
+    expect(formatMedicationName(text, '25-250')).toBe(`${isolatedText} 25-250`);
+  });
 
   test('in a medication change', async () => {
     const summary = await summarizeRecords([
