@@ -85,6 +85,7 @@ const config: ExpoConfig = {
     './plugins/withAudibleSpeech',
     './plugins/withBackToBackground',
     './plugins/withHiddenRecentsThumbnail',
+    './plugins/withoutHttpCache',
     ['expo-contacts', { contactsPermission: CONTACTS_PERMISSION_TEXT }],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION_TEXT }],
     // Its extraction rules also keep the diary out of Android's device-to-device transfer, which

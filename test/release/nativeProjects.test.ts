@@ -183,6 +183,12 @@ describe('iOS', () => {
     );
   });
 
+  test('disables the HTTP disk cache before React Native starts', () => {
+    expect(readOutput('ios/Daytide/AppDelegate.swift')).toMatch(
+      /URLCache\.shared = URLCache\([^)]*diskCapacity: 0\b.*startReactNative/s,
+    );
+  });
+
   test('has an icon without an alpha channel, as the App Store requires', () => {
     const icon = readOutput(
       'ios/Daytide/Images.xcassets/AppIcon.appiconset/App-Icon-1024x1024@1x.png',
