@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.daytide.diary';
 /** Increment for every upload to a store. */
-const BUILD_NUMBER = 2;
+const BUILD_NUMBER = 3;
 
 // Expo evaluates this file alone, so these repeat values of src/constants/palette.ts.
 const LIGHT_PAGE_COLOR = '#F5F5F7';
@@ -36,7 +36,7 @@ const ACCESSED_API_REASONS = {
 const config: ExpoConfig = {
   name: 'Daytide',
   slug: 'daytide',
-  version: '1.0.1',
+  version: '1.0.2',
   scheme: 'daytide',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
