@@ -66,3 +66,10 @@ export function waitForStoredText({ storage }: Platform, text: string) {
     expect((await storage.getMany(await storage.listKeys())).join()).toContain(text);
   });
 }
+
+export async function renderMedications(options?) {
+  const app = await renderApp(options);
+  await pressControl('Health', 'tab');
+  await pressControl(/^Medications/);
+  return app;
+}
