@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 import { require as requireTypeScript } from 'tsx/cjs/api';
 
@@ -7,7 +9,7 @@ const config: ExpoConfig = {
   ...rootModule.default,
   platforms: ['ios', 'android', 'web'],
   icon: '../assets/icon.png',
-  web: { favicon: '../assets/icon.png' },
+  web: { favicon: path.join(__dirname, '../assets/icon.png') },
   plugins: [],
 };
 
