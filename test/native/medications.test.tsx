@@ -3,7 +3,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { factory, TEST_USER_ID } from '../support/createTestPlatform';
-import { pressControl, renderMedications, waitForStoredText } from '../support/renderApp';
+import {
+  pressControl,
+  renderApp,
+  renderMedications,
+  waitForStoredText,
+} from '../support/renderApp';
 
 const levodopa = factory.buildMedication({ scheduledTimes: ['08:00', '12:00'] });
 
