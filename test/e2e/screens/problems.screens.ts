@@ -6,15 +6,16 @@ test.use({
   expectedConsoleMessage: /Storage is full|Storage read failed|Invalid time value|React error #520/,
 });
 
-defineScreenTour('Storage problems', async (app, capture) => {
-  async function relaunchWithValue(key: string, value: string) {
-    await app.page.evaluate((entry) => localStorage.setItem(entry.key, entry.value), {
-      key,
-      value,
-    });
-    await app.page.reload();
-  }
+/** Runs inside the page. */
+function injectReadFailure(failingKey: string) {
+  const { getItem } = Storage.prototype;
+  Storage.prototype.getItem = function (key) {
+    if (key === failingKey) throw new Error(`Injected read failure for "${key}"`);
+    return getItem.call(this, key);
+  };
+}
 
+defineScreenTour('Storage problems', async (app, capture) => {
   const { userId } = await app.open();
   await app.tap('Settings');
   await app.tap('Sign out');
@@ -23,13 +24,16 @@ defineScreenTour('Storage problems', async (app, capture) => {
   await app.getText('This phone is not cleared yet').waitFor();
   await capture('problem-erase-failed');
 
-  await relaunchWithValue(`diary/${userId}/format`, 'unreadable');
-  await app.getText('Your diary could not be opened').waitFor();
-  await capture('problem-read-failed');
-
-  await relaunchWithValue(`diary/${userId}/format`, '999');
+  const formatKey = `diary/${userId}/format`;
+  await app.page.evaluate((key) => localStorage.setItem(key, '999'), formatKey);
+  await app.page.reload();
   await app.getText('Please update Daytide').waitFor();
   await capture('problem-newer-format');
+
+  await app.page.addInitScript(injectReadFailure, formatKey);
+  await app.page.reload();
+  await app.getText('Your diary could not be opened').waitFor();
+  await capture('problem-read-failed');
 });
 
 defineScreenTour('Error boundary', async (app, capture) => {
