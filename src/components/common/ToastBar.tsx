@@ -33,7 +33,7 @@ function ToastAction() {
         variant="primary"
         label={label ?? 'Undo'}
         onPress={toaster.runAction}
-        style={styles.actionButton}
+        style={!isCompact && styles.actionButton}
       />
     </View>
   );
@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
   hidden: { display: 'none' },
   fill: { flex: 1 },
   fullWidthText: { width: '100%', paddingRight: SPACE.lg },
-  action: { minWidth: 96, minHeight: 64, maxWidth: '40%' },
-  actionButton: { flexGrow: 1 },
+  action: { minWidth: 96, maxWidth: '40%' },
+  actionButton: { minHeight: 64 },
 });
