@@ -1,3 +1,4 @@
+import { getEntryInstant } from '../domain/medications/status';
 import {
   ENTITY_NAMES,
   type EntityName,
@@ -58,7 +59,7 @@ export function listEntityRecords(partition: Partition): EntityRecord[] {
 
 function getSortValue(record: StoredRecord): number {
   if ('originMonth' in record) return getEventInstant(record);
-  if ('scheduleHistory' in record) return record.scheduleHistory[0]?.effectiveAt ?? 0;
+  if ('scheduleHistory' in record) return getEntryInstant(record);
   return 'order' in record ? record.order : 0;
 }
 

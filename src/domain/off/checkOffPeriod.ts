@@ -24,7 +24,6 @@ function checkDuration({ startAt, endAt }: OffPeriod): Refusal | null {
   return null;
 }
 
-/** An unchanged time is accepted, so a record stays editable after the clock is set back. */
 function checkChangedTime(
   field: 'startAt' | 'endAt',
   period: OffPeriod,
@@ -32,9 +31,7 @@ function checkChangedTime(
   now: Instant,
 ): Refusal | null {
   const instant = period[field];
-  return instant === null || instant === stored?.[field]
-    ? null
-    : checkEventTime(instant, now, field);
+  return instant === null ? null : checkEventTime(instant, now, field, stored?.[field]);
 }
 
 function createConflictRefusal(period: OffPeriod, other: OffPeriod, today: DayKey): Refusal {

@@ -15,8 +15,17 @@ import { formatRelativeDay } from './format';
 
 const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;
 
-/** Refuses an `instant` more than five minutes after `now`, or before the Unix epoch. */
-export function checkEventTime(instant: Instant, now: Instant, field: string): Refusal | null {
+/**
+ * Refuses an `instant` more than five minutes after `now`, or before the Unix epoch. One equal to
+ * `storedInstant` is accepted, so that a record stays editable after the clock is set back.
+ */
+export function checkEventTime(
+  instant: Instant,
+  now: Instant,
+  field: string,
+  storedInstant?: Instant | null,
+): Refusal | null {
+  if (instant === storedInstant) return null;
   if (instant - now > FUTURE_TOLERANCE_MS) {
     return createFieldRefusal(
       'future',

@@ -21,14 +21,13 @@ async function findDoseRefusal(
   log: DoseLog,
   { stored, allowDuplicate }: DoseCheckOptions,
 ): Promise<Refusal | null> {
-  const isSameTime = log.takenAt === stored?.takenAt;
-  const timeRefusal = isSameTime
-    ? null
-    : checkEventTime(log.takenAt, context.clock.now(), 'takenAt');
+  const timeRefusal = checkEventTime(log.takenAt, context.clock.now(), 'takenAt', stored?.takenAt);
   if (timeRefusal) return timeRefusal;
 
   const isSameDose =
-    isSameTime && log.medicationId === stored.medicationId && log.status === stored.status;
+    log.takenAt === stored?.takenAt &&
+    log.medicationId === stored.medicationId &&
+    log.status === stored.status;
   if (allowDuplicate || isSameDose) return null;
   const { doseLogs } = await loadEventsAround(context, log.takenAt);
   return checkDuplicateDose(log, doseLogs);

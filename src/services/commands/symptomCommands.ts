@@ -35,7 +35,6 @@ const symptomDraftSchema = z
     when: () => true,
   });
 
-/** Accepts the time of `existing`, so that it stays editable after the clock is set back. */
 function parseSymptomDraft(
   draft: SymptomDraft,
   now: Instant,
@@ -49,7 +48,7 @@ function parseSymptomDraft(
     otherText: type === 'other' ? otherText : '',
   });
   if (!parsed.ok) return parsed;
-  const refusal = at === existing?.at ? null : checkEventTime(at, now, 'at');
+  const refusal = checkEventTime(at, now, 'at', existing?.at);
   return refusal ? createFailure(refusal) : createSuccess({ ...parsed.value, at });
 }
 
